@@ -1,0 +1,35 @@
+import type { CropType } from './crop-types';
+
+/** What changed. The app's query keys start with the topic, so an event refreshes what it names. */
+export type LiveTopic =
+  | 'profile'
+  | 'farm'
+  | 'crops'
+  | 'bids'
+  | 'buyers'
+  | 'desk'
+  | 'market'
+  | 'sync'
+  | 'offers'
+  | 'strategy'
+  | 'alerts'
+  | 'notifications'
+  | 'support'
+  | 'help';
+
+/** A hint to read again. It carries no record, so a missed or misdirected one costs nothing. */
+export interface LiveEvent {
+  topic: LiveTopic;
+  /** Present when only these crops are concerned. */
+  cropTypes?: CropType[];
+}
+
+/**
+ * What the server sends on `/api/v1/live`, once the client's first message, `{token}`, is
+ * accepted. On `ready`, which can come again, a client reads everything anew to catch up.
+ */
+export type LiveMessage = { type: 'ready' } | { type: 'ping' } | ({ type: 'changed' } & LiveEvent);
+
+export const LIVE_PING_MS = 25_000;
+/** The WebSocket close code for a token that is refused, expired or signed out. */
+export const LIVE_TOKEN_REFUSED = 4401;

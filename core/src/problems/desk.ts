@@ -1,0 +1,3 @@
+import type { ProblemCatalog } from './catalog';
+
+export const deskProblems = {} satisfies ProblemCatalog;

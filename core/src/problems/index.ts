@@ -1,0 +1,56 @@
+// Everything that can be refused, by code. The API answers in English; the app translates the code.
+import type { Language } from '../language';
+import { accountProblems } from './accounts';
+import { commonProblems } from './common';
+import { marketProblems } from './market';
+import { fileProblems } from './files';
+import { bidProblems } from './bids';
+import { deskProblems } from './desk';
+import { syncProblems } from './sync';
+import { offerProblems } from './offers';
+import { adviceProblems } from './advice';
+import { alertProblems } from './alerts';
+import { supportProblems } from './support';
+
+const problems = {
+  ...commonProblems,
+  ...accountProblems,
+  ...marketProblems,
+  ...fileProblems,
+  ...bidProblems,
+  ...deskProblems,
+  ...syncProblems,
+  ...offerProblems,
+  ...adviceProblems,
+  ...alertProblems,
+  ...supportProblems,
+};
+
+export type ProblemCode = keyof typeof problems;
+export type ProblemValues = Record<string, string | number>;
+
+export interface FieldProblem {
+  /** Such as `priceEurT` or `quotes.3.time`. */
+  path: string;
+  code: ProblemCode;
+  message: string;
+}
+
+export interface ErrorBody {
+  error: { code: ProblemCode; message: string; values?: ProblemValues; fields?: FieldProblem[] };
+}
+
+export const isProblemCode = (text: string): text is ProblemCode => Object.hasOwn(problems, text);
+
+/** The option that makes a zod check fail with this code as its message. */
+export const problem = (code: ProblemCode) => ({ error: code });
+
+export function describeProblem(
+  code: ProblemCode,
+  language: Language,
+  values: ProblemValues = {},
+): string {
+  return problems[code][language].replace(/{{(\w+)}}/g, (_, name: string) =>
+    String(values[name] ?? '…'),
+  );
+}

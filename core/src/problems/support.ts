@@ -1,0 +1,3 @@
+import type { ProblemCatalog } from './catalog';
+
+export const supportProblems = {} satisfies ProblemCatalog;

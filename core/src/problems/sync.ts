@@ -1,0 +1,3 @@
+import type { ProblemCatalog } from './catalog';
+
+export const syncProblems = {} satisfies ProblemCatalog;
