@@ -1,0 +1,6 @@
+export default {
+  dialect: 'postgresql',
+  schema: './src/*/tables.ts',
+  out: './migrations',
+  casing: 'snake_case',
+};

@@ -1,0 +1,78 @@
+import type { Role } from '@cropprice/core/accounts/schemas';
+import type { Clock } from '@cropprice/core/dates';
+import { eq } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { accessTokens, buyers, profiles, sessions } from '../accounts/tables';
+import { type Database, type Db, notify } from '../db/database';
+import { hashSecret } from './secrets';
+
+/** The signed-in person behind a request. */
+export interface Caller {
+  id: string;
+  role: Role | null;
+  region: string | null;
+  buyerId: string | null;
+  deletionRequestedAt: Date | null;
+  sessionId: string;
+  tokenExpiresAt: Date;
+}
+
+export interface Callers {
+  identify: (token: string) => Promise<Caller | undefined>;
+  /** Call in any transaction that changes a user's sessions or anything else in `Caller`. */
+  forget: (tx: Db, userId: string) => Promise<void>;
+  /** Runs in every process once such a transaction has committed. */
+  onForgotten: (listener: (userId: string) => void) => void;
+}
+
+const CHANNEL = 'caller_changed';
+const REMEMBER_MS = 30_000;
+
+/** Remembers tokens briefly, which saves a query on nearly every request. */
+export async function openCallers(database: Database, clock: Clock): Promise<Callers> {
+  const known = new LRUCache<string, Caller>({ max: 50_000, ttl: REMEMBER_MS });
+  // These users are read afresh until anything remembered about them has lapsed.
+  const changed = new LRUCache<string, true>({ ttl: 2 * REMEMBER_MS, ttlAutopurge: true });
+  const listeners: ((userId: string) => void)[] = [];
+
+  await database.listen(CHANNEL, (userId) => {
+    changed.set(userId, true);
+    for (const listener of listeners) listener(userId);
+  });
+  database.onResumed(() => known.clear());
+
+  async function lookUp(tokenHash: string): Promise<Caller | undefined> {
+    const [caller] = await database.db
+      .select({
+        id: profiles.id,
+        role: profiles.role,
+        region: profiles.region,
+        buyerId: buyers.id,
+        deletionRequestedAt: profiles.deletionRequestedAt,
+        sessionId: sessions.id,
+        tokenExpiresAt: accessTokens.expiresAt,
+      })
+      .from(accessTokens)
+      .innerJoin(sessions, eq(sessions.id, accessTokens.sessionId))
+      .innerJoin(profiles, eq(profiles.id, sessions.userId))
+      .leftJoin(buyers, eq(buyers.profileId, profiles.id))
+      .where(eq(accessTokens.hash, tokenHash));
+    known.set(tokenHash, caller?.role ? caller : undefined);
+    return caller;
+  }
+
+  return {
+    async identify(token) {
+      const tokenHash = hashSecret(token);
+      const remembered = known.get(tokenHash);
+      const caller =
+        remembered && !changed.has(remembered.id) ? remembered : await lookUp(tokenHash);
+      return caller && caller.tokenExpiresAt > clock() ? caller : undefined;
+    },
+    async forget(tx, userId) {
+      changed.set(userId, true);
+      await notify(tx, CHANNEL, userId);
+    },
+    onForgotten: (listener) => void listeners.push(listener),
+  };
+}

@@ -1,0 +1,64 @@
+import { pipeline } from 'node:stream/promises';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { from as copyFrom } from 'pg-copy-streams';
+import type { Logger } from 'pino';
+import { OperatorError } from '../operator-error';
+import { migrationsFolder } from '../paths';
+import { type Database, drizzleOptions } from './database';
+import { openListener } from './postgres-listener';
+
+const MIGRATION_LOCK = 7_265_001;
+
+async function migrateAlone(config: pg.ClientConfig): Promise<void> {
+  const client = new pg.Client(config);
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`DATABASE_URL cannot be reached: ${error.message || error.code}`);
+  });
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle(client, drizzleOptions), { migrationsFolder });
+  } finally {
+    await client.end();
+  }
+}
+
+export async function openPostgres(connectionString: string, log: Logger): Promise<Database> {
+  const config = {
+    connectionString,
+    keepAlive: true,
+    connectionTimeoutMillis: 10_000,
+    // Compiling a plan costs more than any of our queries takes.
+    options: '-c timezone=UTC -c jit=off',
+  };
+  await migrateAlone(config);
+
+  // A connection that drops with no handler, idle or in use, would end the process.
+  const dropped = (error: Error) => log.warn({ err: error }, 'A database connection dropped');
+  const pool = new pg.Pool(config).on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', dropped));
+  const listener = await openListener(config, log);
+
+  return {
+    db: drizzle(pool, drizzleOptions),
+    listen: listener.listen,
+    onResumed: listener.onResumed,
+    async withCopy(work) {
+      const client = await pool.connect();
+      try {
+        return await drizzle(client, drizzleOptions).transaction((tx) =>
+          work(tx, (target, rows) =>
+            pipeline(rows, client.query(copyFrom(`copy ${target} from stdin`))),
+          ),
+        );
+      } finally {
+        client.release();
+      }
+    },
+    async close() {
+      await listener.close();
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { toKilograms, toTonnes } from '@cropprice/core/amounts';
+import {
+  type Crop,
+  type CropChanges,
+  type CropInput,
+  MAX_CROPS,
+} from '@cropprice/core/farm/schemas';
+import { eq } from 'drizzle-orm';
+import { ownedThrough } from '../access/ownership';
+import type { Context } from '../context';
+import { type Db, onlyRow } from '../db/database';
+import { Refusal } from '../http/refusal';
+import { saveFarm } from './farms';
+import { type CropRow, crops } from './tables';
+
+export const ownedCrops = ownedThrough(crops, crops.farmerId);
+
+export const toCrop = (row: CropRow): Crop => ({
+  id: row.id,
+  farmId: row.farmId,
+  cropType: row.cropType,
+  campaign: row.campaign,
+  grade: row.grade,
+  expectedTonnes: toTonnes(row.expectedKg),
+  cashNeedDate: row.cashNeedDate,
+  updatedAt: row.updatedAt.toISOString(),
+});
+
+async function announceChange(tx: Db, context: Context, { farmerId, id }: CropRow) {
+  await context.announce(tx, 'cropChanged', { farmerId, cropId: id });
+  await context.live.send(tx, { userIds: [farmerId] }, { topic: 'crops' });
+}
+
+export async function addCrop(
+  tx: Db,
+  context: Context,
+  farmerId: string,
+  { id = randomUUID(), expectedTonnes, ...input }: CropInput,
+): Promise<CropRow> {
+  const farm = await saveFarm(tx, farmerId);
+  const [crop] = await tx
+    .insert(crops)
+    .values({
+      ...input,
+      id,
+      farmerId,
+      farmId: farm.id,
+      expectedKg: toKilograms(expectedTonnes),
+      updatedAt: context.clock(),
+    })
+    .onConflictDoNothing()
+    .returning();
+  if (!crop) return ownedCrops.replayed(tx, id, farmerId);
+  if ((await tx.$count(crops, eq(crops.farmerId, farmerId))) > MAX_CROPS) {
+    throw new Refusal(409, 'too_many_crops', { limit: MAX_CROPS });
+  }
+  await announceChange(tx, context, crop);
+  return crop;
+}
+
+export async function changeCrop(
+  tx: Db,
+  context: Context,
+  crop: CropRow,
+  { expectedTonnes, ...changes }: CropChanges,
+): Promise<CropRow> {
+  const expectedKg = expectedTonnes === undefined ? undefined : toKilograms(expectedTonnes);
+  const changed = onlyRow(
+    await tx
+      .update(crops)
+      .set({ ...changes, expectedKg, updatedAt: context.clock() })
+      .where(eq(crops.id, crop.id))
+      .returning(),
+  );
+  await announceChange(tx, context, changed);
+  return changed;
+}
+
+export async function deleteCrop(tx: Db, context: Context, { farmerId, id }: CropRow) {
+  await context.announce(tx, 'cropDeleting', { farmerId, cropId: id });
+  await tx.delete(crops).where(eq(crops.id, id));
+  await context.live.send(tx, { userIds: [farmerId] }, { topic: 'crops' });
+}

@@ -1,0 +1,30 @@
+import type { CropType, Grade } from '@cropprice/core/crop-types';
+import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { userColumn } from '../accounts/tables';
+import { instant } from '../db/columns';
+
+export const farms = pgTable('farms', {
+  id: uuid().primaryKey().defaultRandom(),
+  ownerId: userColumn().unique('farms_owner_id_unique'),
+  name: text().notNull(),
+  storageKg: integer(),
+});
+
+export const crops = pgTable(
+  'crops',
+  {
+    id: uuid().primaryKey(),
+    farmId: uuid()
+      .notNull()
+      .references(() => farms.id, { onDelete: 'cascade' }),
+    farmerId: userColumn(),
+    cropType: text().$type<CropType>().notNull(),
+    campaign: text().notNull(),
+    grade: text().$type<Grade>().notNull().default('standard'),
+    expectedKg: integer().notNull(),
+    cashNeedDate: date(),
+    updatedAt: instant().notNull(),
+  },
+  (table) => [index('crops_farmer').on(table.farmerId), index('crops_farm').on(table.farmId)],
+);
+export type CropRow = typeof crops.$inferSelect;

@@ -1,0 +1,74 @@
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import { sql } from 'drizzle-orm';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { guardRoutes, rateLimitKey } from '../access/guard';
+import type { Context } from '../context';
+import type { Feature } from '../feature';
+import { type Api, API_PREFIX } from './api';
+import { serveApiDocs } from './api-docs';
+import { handleError } from './error-handler';
+import { serveWebApp } from './web-app';
+
+const MAX_BODY_BYTES = 2 ** 20;
+
+async function addApi(api: Api, context: Context, features: Feature[]) {
+  guardRoutes(api, context);
+  await api.register(rateLimit, {
+    max: context.settings.requestsPerMinute,
+    timeWindow: '1 minute',
+    keyGenerator: rateLimitKey,
+  });
+  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+
+  const health = { config: { access: 'public' }, schema: { summary: '200 once ready' } } as const;
+  api.get('/health', health, async () => {
+    await context.db.execute(sql`select 1`);
+    return { status: 'ok' };
+  });
+  // Each in its own scope, so that one feature's parsers and hooks reach no other.
+  for (const { routes } of features) {
+    if (routes) await api.register(async (scope: Api) => routes(scope, context));
+  }
+}
+
+/** Clients commonly label a request as JSON even when it has no body. */
+function acceptEmptyJson(app: FastifyInstance) {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (req, body, done) =>
+    body === '' ? done(null, {}) : parse(req, body, done),
+  );
+}
+
+export async function buildApp(context: Context, features: Feature[]): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    trustProxy: context.settings.trustProxy,
+    bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  acceptEmptyJson(app);
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        // A phone on the local network reaches the demo over plain HTTP.
+        upgradeInsecureRequests: null,
+      },
+    },
+    strictTransportSecurity: { includeSubDomains: false },
+  });
+  await app.register(cookie);
+  await serveApiDocs(app);
+  await app.register((api: Api) => addApi(api, context, features), { prefix: API_PREFIX });
+  await serveWebApp(app);
+  return app;
+}

@@ -1,0 +1,69 @@
+import { LIVE_TOKEN_REFUSED } from '@cropprice/core/live';
+import websocket from '@fastify/websocket';
+import type { WebSocket } from 'ws';
+import { forAnyone } from '../access/guard';
+import type { Context } from '../context';
+import type { Feature } from '../feature';
+
+const TOKEN_WAIT_MS = 15_000;
+const MAX_STREAMS_PER_USER = 20;
+const MAX_MESSAGE_BYTES = 1024;
+
+function tokenIn(message: Buffer): string {
+  try {
+    return String((JSON.parse(message.toString()) as { token: unknown }).token);
+  } catch {
+    return '';
+  }
+}
+
+/** The caller, or nothing once the socket has been closed for a refused token or a fault. */
+async function checkToken(socket: WebSocket, token: string, { callers, log }: Context) {
+  try {
+    const caller = await callers.identify(token);
+    if (caller) return caller;
+    socket.close(LIVE_TOKEN_REFUSED);
+  } catch (error) {
+    log.error({ err: error }, 'A live stream could not be checked');
+    socket.terminate();
+  }
+}
+
+async function admit(socket: WebSocket, token: string, context: Context) {
+  const caller = await checkToken(socket, token, context);
+  if (!caller || socket.readyState !== socket.OPEN) return;
+  const others = context.live.clientsOf(caller.id);
+  // The oldest is most often a phone that lost its signal without closing.
+  if (others.length >= MAX_STREAMS_PER_USER) others[0]?.socket.terminate();
+  context.live.join({ socket, caller, token });
+}
+
+export const liveFeature: Feature = {
+  async routes(api, context) {
+    await api.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
+
+    context.callers.onForgotten((userId) => {
+      for (const { socket, token } of context.live.clientsOf(userId)) {
+        void checkToken(socket, token, context);
+      }
+    });
+
+    // The token comes as the first message: browsers cannot set a header, and addresses get logged.
+    api.get(
+      '/live',
+      {
+        websocket: true,
+        compress: false,
+        config: forAnyone,
+        schema: { summary: 'WebSocket. Send {token}, then hear which topics change' },
+      },
+      (socket) => {
+        const deadline = setTimeout(() => socket.terminate(), TOKEN_WAIT_MS).unref();
+        socket.once('message', (message: Buffer) => {
+          clearTimeout(deadline);
+          void admit(socket, tokenIn(message), context);
+        });
+      },
+    );
+  },
+};

@@ -1,0 +1,98 @@
+import type { AddressInfo } from 'node:net';
+import type { Clock } from '@cropprice/core/dates';
+import { openCallers } from './access/callers';
+import type { Context } from './context';
+import { openEmbedded } from './db/embedded';
+import { lockFolder } from './db/folder-lock';
+import { openPostgres } from './db/postgres';
+import { claimDatabase } from './demo/database-kind';
+import { features } from './features';
+import { buildApp } from './http/app';
+import { scheduleJobs } from './jobs';
+import { openLiveHub } from './live/hub';
+import { createLog } from './log';
+import { OperatorError } from './operator-error';
+import type { Settings } from './settings';
+
+export interface ServerOptions {
+  clock?: Clock;
+  print?: (line: string) => void;
+  /** Off for a server that lives only as long as one command. */
+  runsJobs?: boolean;
+}
+
+export interface RunningServer {
+  url: string;
+  context: Context;
+  close: () => Promise<void>;
+}
+
+type Cleanup = () => void | Promise<void>;
+
+async function openContext(settings: Settings, options: ServerOptions, cleanups: Cleanup[]) {
+  const { clock = () => new Date(), print = console.log } = options;
+  const log = createLog(settings);
+  const database = settings.databaseUrl
+    ? await openPostgres(settings.databaseUrl, log)
+    : await openEmbedded(settings.dataDir);
+  cleanups.push(database.close);
+  await claimDatabase(database.db, settings.demo);
+
+  const live = await openLiveHub(database, clock);
+  cleanups.push(live.close);
+  const context: Context = {
+    settings,
+    clock,
+    log,
+    print,
+    db: database.db,
+    database,
+    live,
+    callers: await openCallers(database, clock),
+    async announce(tx, name, change) {
+      for (const feature of features) await feature.on?.[name]?.(tx, change, context);
+    },
+  };
+  return context;
+}
+
+function localUrl({ address, family, port }: AddressInfo): string {
+  if (address === '0.0.0.0' || address === '::') return `http://127.0.0.1:${port}`;
+  return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
+}
+
+export async function startServer(
+  settings: Settings,
+  options: ServerOptions = {},
+): Promise<RunningServer> {
+  const cleanups: Cleanup[] = [];
+  async function close() {
+    for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
+  }
+
+  try {
+    const lock = settings.databaseUrl ? undefined : lockFolder(settings.dataDir);
+    if (lock) cleanups.push(lock.release);
+    const context = await openContext(settings, options, cleanups);
+    if (settings.demo) for (const feature of features) await feature.seedDemo?.(context);
+
+    const app = await buildApp(context, features);
+    cleanups.push(() => app.close());
+    await app.listen({ port: settings.port, host: settings.host }).catch((error: Error) => {
+      if (!('syscall' in error)) throw error;
+      throw new OperatorError(`Cannot listen: ${error.message}. Set PORT or HOST to another.`);
+    });
+    const url = localUrl(app.server.address() as AddressInfo);
+    lock?.advertise(url);
+
+    if (options.runsJobs ?? true) {
+      const jobs = features.flatMap((feature) => feature.jobs ?? []);
+      const wanted = jobs.filter((job) => settings.demo || !job.demoOnly);
+      cleanups.push(scheduleJobs(wanted, context));
+    }
+    return { url, context, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
