@@ -1,0 +1,84 @@
+import { pageQuery } from '@cropprice/core/fields';
+import {
+  notificationPage,
+  NOTIFICATIONS_PER_PAGE,
+  readInput,
+} from '@cropprice/core/notifications/schemas';
+import { and, desc, eq, inArray, lt } from 'drizzle-orm';
+import * as z from 'zod';
+import { forAnyRole as config } from '../access/guard';
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import { decodeCursor, toPage } from '../http/cursor';
+import { notifyUsers } from './notify';
+import { notifications } from './tables';
+
+const unreadOf = (userId: string) =>
+  and(eq(notifications.userId, userId), eq(notifications.read, false));
+
+export function notificationRoutes(api: Api, context: Context): void {
+  const { db, live } = context;
+
+  api.get(
+    '/notifications',
+    {
+      config,
+      schema: {
+        summary: 'The in-app list, newest first',
+        querystring: pageQuery,
+        response: { 200: notificationPage },
+      },
+    },
+    async ({ caller, query }) => {
+      const before = decodeCursor(query.cursor, z.int().positive());
+      const rows = await db
+        .select()
+        .from(notifications)
+        .where(
+          and(
+            eq(notifications.userId, caller.id),
+            before ? lt(notifications.id, before) : undefined,
+          ),
+        )
+        .orderBy(desc(notifications.id))
+        .limit(NOTIFICATIONS_PER_PAGE + 1);
+      const { items, nextCursor } = toPage(rows, NOTIFICATIONS_PER_PAGE, (row) => row.id);
+      return {
+        items: items.map(({ id, news, createdAt, read }) => ({
+          ...news,
+          id: String(id),
+          createdAt: createdAt.toISOString(),
+          read,
+        })),
+        nextCursor,
+        unreadCount: await db.$count(notifications, unreadOf(caller.id)),
+      };
+    },
+  );
+
+  api.post(
+    '/notifications/read',
+    { config, schema: { summary: 'Mark these notifications read, or all', body: readInput } },
+    async ({ caller, body: { ids } }, reply) => {
+      await db.transaction(async (tx) => {
+        await tx
+          .update(notifications)
+          .set({ read: true })
+          .where(and(unreadOf(caller.id), ids && inArray(notifications.id, ids.map(Number))));
+        await live.send(tx, { userIds: [caller.id] }, { topic: 'notifications' });
+      });
+      return reply.status(204).send();
+    },
+  );
+
+  api.post(
+    '/notifications/test',
+    { config, schema: { summary: 'Send oneself a test notification' } },
+    async ({ caller }, reply) => {
+      await db.transaction((tx) =>
+        notifyUsers(tx, context, [{ userId: caller.id, news: { type: 'test' } }]),
+      );
+      return reply.status(204).send();
+    },
+  );
+}
