@@ -1,0 +1,16 @@
+import { fold } from '../text';
+import type { BidValues } from './input';
+
+/** A site under any spelling of its accents, case and spaces. */
+export const siteKey = (site: string): string => fold(site);
+
+type Identity = Pick<
+  BidValues,
+  'cropType' | 'campaign' | 'grade' | 'deliveryMonth' | 'terms' | 'site'
+>;
+
+/** What a bid is for. Prices under one key can be compared over time, and others cannot. */
+export const bidKey = (bid: Identity): string =>
+  [bid.cropType, bid.campaign, bid.grade, bid.deliveryMonth, bid.terms, siteKey(bid.site)].join(
+    '|',
+  );
