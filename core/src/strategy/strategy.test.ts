@@ -1,0 +1,129 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { nextStep } from './next-step';
+import { planWarnings, proposePlan, proposeShares } from './proposal';
+import { strategyInput } from './schemas';
+import { coverTranches, sum, trancheVolume, triggerPrice } from './tranches';
+import { earliestCashDateToWait, lowestTargetToWaitFor } from './wait-signal';
+
+const window = { windowStart: '2027-01-01', windowEnd: '2027-06-30' };
+
+test.each([
+  [{ sharesPct: [20.1, 44.2, 35.7] }, undefined],
+  [{ sharesPct: [100], windowEnd: '2027-01-01' }, undefined],
+  [{ sharesPct: [40, 40, 30] }, 'shares_total'],
+  [{ sharesPct: [33.33, 33.33, 33.33] }, 'shares_total'],
+  [{ sharesPct: [100, 0] }, 'share_range'],
+  [{ sharesPct: [] }, 'tranche_count'],
+  [{ sharesPct: [10, 10, 10, 10, 10, 10, 40] }, 'tranche_count'],
+  [{ sharesPct: [100], windowEnd: '2026-12-31' }, 'strategy_window_order'],
+])('a strategy with %j gives the problem %s', (fields, code) => {
+  const result = strategyInput.safeParse({ targetPriceEurT: 210, ...window, ...fields });
+  expect(result.error?.issues[0].message).toBe(code);
+});
+
+test('triggers rise by 2% of the target, and the last is the target', () => {
+  expect([1, 2, 3, 4, 5].map((order) => triggerPrice(21_000, order, 5))).toEqual([
+    19_320, 19_740, 20_160, 20_580, 21_000,
+  ]);
+  expect(triggerPrice(21_025, 1, 2)).toBe(20_605);
+});
+
+test('volumes add up to the crop', () => {
+  const shares = [3333, 3333, 3334];
+  expect([1, 2, 3].map((order) => trancheVolume(100_001, shares, order))).toEqual([
+    33_330, 33_331, 33_340,
+  ]);
+});
+
+describe('sales toward tranches of 30 t, the first two triggered at times 10 and 20', () => {
+  const tranches = [new Date(10), new Date(20), null].map((triggeredAt, index) => ({
+    order: index + 1,
+    volumeKg: 30_000,
+    triggeredAt,
+  }));
+
+  test.each([
+    ['a sale before any trigger counts for none', { 5: 60 }, ['triggered 0', 'triggered 0']],
+    ['a part leaves it triggered', { 15: 29 }, ['triggered 29', 'triggered 0']],
+    ['a surplus does not reach a later trigger', { 15: 50 }, ['done 30', 'triggered 0']],
+    ['a tonne counts once, earliest first', { 25: 40 }, ['done 30', 'triggered 10']],
+    ['sales add up, and never fill an open one', { 15: 20, 25: 80 }, ['done 30', 'done 30']],
+  ])('%s', (_, tonnesByTime, expected) => {
+    const sales = Object.entries(tonnesByTime)
+      .map(([time, tonnes]) => ({ recordedAt: new Date(Number(time)), kilograms: tonnes * 1000 }))
+      .reverse();
+    expect(
+      coverTranches(tranches, sales).map(
+        ({ status, coveredKg }) => `${status} ${coveredKg / 1000}`,
+      ),
+    ).toEqual([...expected, 'open 0']);
+  });
+});
+
+test('waiting takes more than 5% and more than 30 days', () => {
+  expect(lowestTargetToWaitFor(19_000)).toBe(20_001);
+  expect(lowestTargetToWaitFor(18_999)).toBe(19_999);
+  expect(earliestCashDateToWait('2027-01-06')).toBe('2027-02-06');
+});
+
+describe('the proposed plan', () => {
+  const free = {
+    campaign: '2026/27',
+    expectedKg: 100_000,
+    unsoldKg: 100_000,
+    storageKg: null,
+    cashNeedDate: null,
+    today: '2027-01-06',
+  };
+
+  test.each([
+    [{}, { sharesPct: [34, 33, 33], windowStart: '2027-01-06', windowEnd: '2027-06-30' }],
+    [{ storageKg: 40_500 }, { sharesPct: [60, 20, 20] }],
+    [{ storageKg: 40_500, unsoldKg: 50_000 }, { sharesPct: [34, 33, 33] }],
+    [{ storageKg: 0 }, { sharesPct: [100] }],
+    [{ cashNeedDate: '2027-03-15' }, { windowEnd: '2027-03-15' }],
+    [{ cashNeedDate: '2026-12-01' }, { windowEnd: '2027-06-30' }],
+    [{ campaign: '2025/26' }, { windowEnd: '2027-04-06' }],
+  ])('for %j is %j, with no warning', (limits, expected) => {
+    const plan = proposePlan({ ...free, ...limits });
+    expect(plan).toMatchObject(expected);
+    expect(planWarnings({ ...free, ...limits }, plan)).toEqual([]);
+  });
+
+  test('has valid shares for any storage and number of tranches', () => {
+    const cases = [fc.nat(150_000), fc.integer({ min: 1, max: 6 })] as const;
+    fc.assert(
+      fc.property(...cases, (storageKg, count) => {
+        const shares = proposeShares({ ...free, storageKg }, count);
+        expect([shares.length, sum(shares), Math.min(...shares) >= 1]).toEqual([count, 100, true]);
+      }),
+      { seed: 1 },
+    );
+  });
+
+  test('a plan that breaks the storage or the cash date is warned of', () => {
+    const limits = { ...free, storageKg: 40_000, cashNeedDate: '2027-06-29' };
+    expect(planWarnings(limits, { ...window, sharesPct: [59, 41] })).toEqual(['storage', 'cash']);
+  });
+});
+
+test.each([
+  [['open', 'open'], {}, { kind: 'sellAt', tonnes: 50, priceEurT: 200 }],
+  [['done', 'open'], { unsold: 20_000 }, { kind: 'sellAt', tonnes: 20, priceEurT: 204 }],
+  [['triggered', 'triggered'], { today: '2027-07-01' }, { kind: 'sellNow', tonnes: 80 }],
+  [['triggered', 'open'], { unsold: 0 }, { kind: 'soldOut' }],
+  [['done', 'done'], {}, { kind: 'complete' }],
+  [['open', 'open'], { waitSignal: {} }, { kind: 'wait' }],
+  [['open', 'open'], { today: '2026-12-31' }, { kind: 'windowAhead', day: '2027-01-01' }],
+  [['open', 'open'], { today: '2027-07-01' }, { kind: 'windowOver', day: '2027-06-30' }],
+])('the next step of %j with %j is %j', (statuses, given, expected) => {
+  const { unsold = 100_000, today = '2027-01-06', waitSignal = null } = given;
+  const tranches = statuses.map((status, index) => ({
+    status,
+    tonnes: 50,
+    soldTonnes: { open: 0, triggered: 10, done: 50 }[status],
+    triggerPriceEurT: 200 + 4 * index,
+  }));
+  expect(nextStep({ ...window, tranches, waitSignal }, unsold, today)).toEqual(expected);
+});
