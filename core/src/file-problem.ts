@@ -1,0 +1,14 @@
+import type { Language } from './language';
+import { describeProblem, type ProblemCode, type ProblemValues } from './problems/index';
+
+/** A problem's sentence, after the `line`, `column` and `value` that its values name, if any. */
+export function describeFileProblem(
+  code: ProblemCode,
+  language: Language,
+  values: ProblemValues = {},
+): string {
+  const cause = describeProblem(code, language, values);
+  if (!values.line) return cause;
+  const place = values.value ? 'at_value' : values.column ? 'at_column' : 'at_line';
+  return describeProblem(place, language, { ...values, cause });
+}
