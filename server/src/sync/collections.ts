@@ -1,0 +1,9 @@
+import type { CollectionName } from '@cropprice/core/sync/collections';
+import { noteCollection } from '../sales/notes';
+import { saleCollection } from '../sales/sales';
+import type { Collection } from './collection';
+
+export const collections: Record<CollectionName, Collection> = {
+  sales: saleCollection,
+  notes: noteCollection,
+};
