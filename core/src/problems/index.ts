@@ -4,6 +4,7 @@ import { accountProblems } from './accounts';
 import { commonProblems } from './common';
 import { marketProblems } from './market';
 import { fileProblems } from './files';
+import { priceProblems } from './prices';
 import { bidProblems } from './bids';
 import { deskProblems } from './desk';
 import { syncProblems } from './sync';
@@ -17,6 +18,7 @@ const problems = {
   ...accountProblems,
   ...marketProblems,
   ...fileProblems,
+  ...priceProblems,
   ...bidProblems,
   ...deskProblems,
   ...syncProblems,

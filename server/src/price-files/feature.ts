@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { feedRoute } from './feed-route';
 
-export const priceFilesFeature: Feature = {};
+export const priceFilesFeature: Feature = { routes: feedRoute };

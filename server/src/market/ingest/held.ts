@@ -1,0 +1,37 @@
+import { toEuros } from '@cropprice/core/amounts';
+import type { HeldQuote } from '@cropprice/core/prices/schemas';
+import { type SQL, sql } from 'drizzle-orm';
+import { type Db, queryRows } from '../../db/database';
+import { inMs } from './derive';
+
+/** Of the stored quote `q`. */
+export const isHeld = sql`q.spike and not q.accepted`;
+const heldId = sql`left(md5(concat_ws(' ', q.series_id, ${inMs(sql`q.time`)}, q.kind, q.price_cents)), 10)`;
+
+type Row = Omit<HeldQuote, 'time'> & { time: number };
+
+/** The held quotes `q` that meet a condition, each between its neighbours. */
+export async function listHeld(db: Db, condition: SQL, limit: number): Promise<HeldQuote[]> {
+  const rows = await queryRows<Row>(
+    db,
+    sql`
+      select ${heldId} as id, market, crop_type as "cropType", name, q.kind, q.day::text,
+        ${inMs(sql`q.time`)} as time, q.price_cents as price,
+        (select price_cents from quotes
+          where series_id = q.series_id and (time, kind) < (q.time, q.kind) and not spike
+          order by time desc, kind desc limit 1) as "previousPrice",
+        (select price_cents from quotes
+          where series_id = q.series_id and (time, kind) > (q.time, q.kind)
+          order by time, kind limit 1) as "nextPrice"
+      from quotes q join price_series on price_series.id = q.series_id
+      where ${isHeld} and ${condition}
+      order by market, crop_type, name, q.time limit ${limit}`,
+  );
+  return rows.map(({ time, price, previousPrice, nextPrice, ...quote }) => ({
+    ...quote,
+    time: new Date(time).toISOString(),
+    price: toEuros(price),
+    previousPrice: previousPrice && toEuros(previousPrice),
+    nextPrice: nextPrice && toEuros(nextPrice),
+  }));
+}
