@@ -1,3 +1,9 @@
 import type { Feature } from '../feature';
+import { bidRoutes, deskRoutes } from './routes';
 
-export const deskFeature: Feature = {};
+export const deskFeature: Feature = {
+  routes(api, context) {
+    bidRoutes(api, context);
+    deskRoutes(api, context);
+  },
+};

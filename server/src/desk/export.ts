@@ -1,0 +1,58 @@
+import type { Bid } from '@cropprice/core/bids/schemas';
+import type { CropType, Grade } from '@cropprice/core/crop-types';
+import { endOfParisDay, parisDay } from '@cropprice/core/dates';
+import type { Language } from '@cropprice/core/language';
+import { numberAsTyped } from '@cropprice/core/typed-number';
+import { csvLines, writeText } from '../table-files/csv-writer';
+import { columnNames, type SheetColumn } from './sheet-columns';
+
+/** Without it, Excel takes the file for Windows-1252. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+type Word = CropType | Grade | Bid['terms'] | 'yes' | 'no';
+
+const frenchWords: Record<Word, string> = {
+  wheat: 'Blé tendre',
+  durum: 'Blé dur',
+  barley: 'Orge',
+  corn: 'Maïs',
+  rapeseed: 'Colza',
+  sunflower: 'Tournesol',
+  sorghum: 'Sorgho',
+  standard: 'standard',
+  malting: 'brassicole',
+  oleic: 'oléique',
+  organic: 'bio',
+  depart: 'départ',
+  rendu: 'rendu',
+  yes: 'oui',
+  no: 'non',
+};
+
+function expiryText({ expiresAt }: Bid): string {
+  const day = parisDay(new Date(expiresAt));
+  return endOfParisDay(day).toISOString() === expiresAt ? day : expiresAt;
+}
+
+/** A sheet that opens in the spreadsheet of that language, and reads back as the same bids. */
+export function bidsAsSheet(open: Bid[], language: Language): string {
+  const inFrench = language === 'fr';
+  const word = (english: Word) => (inFrench ? frenchWords[english] : english);
+  const amount = (value: number | null) => numberAsTyped(value, language);
+  const columns: [SheetColumn, (bid: Bid) => string][] = [
+    ['crop', (bid) => word(bid.cropType)],
+    ['grade', (bid) => word(bid.grade)],
+    ['campaign', (bid) => bid.campaign],
+    ['month', (bid) => bid.deliveryMonth],
+    ['site', (bid) => writeText(bid.site)],
+    ['terms', (bid) => word(bid.terms)],
+    ['price', (bid) => amount(bid.basePriceEurT ?? bid.priceEurT)],
+    ['baseJuillet', (bid) => word(bid.basePriceEurT === null ? 'no' : 'yes')],
+    ['increment', (bid) => amount(bid.incrementEurT)],
+    ['transport', (bid) => amount(bid.transportDeductionEurT)],
+    ['expiry', expiryText],
+  ];
+  const header = columns.map(([column]) => columnNames[column][inFrench ? 0 : 1]);
+  const rows = open.map((bid) => columns.map(([, cell]) => cell(bid)));
+  return BYTE_ORDER_MARK + csvLines([header, ...rows], inFrench ? ';' : ',');
+}
