@@ -28,28 +28,28 @@ const isOfCampaign = ({ cropType, campaign }: Nearest, maturity: Month) =>
  * Which contract to read on which days, given the span of prices that each has. A contract keeps
  * its turn on a day that it lacks, or the line would leap to a later one and back.
  */
-export function planLegs(nearest: Nearest, stored: readonly Leg[], span: Span): Leg[] {
-  const contracts = stored
-    .map(({ maturity, from, to }) => ({
-      maturity,
-      own: isOfCampaign(nearest, maturity),
-      first: dayNumber(from),
+export function planLegs<L extends Leg>(nearest: Nearest, stored: readonly L[], span: Span): L[] {
+  const candidates = stored
+    .map((contract) => ({
+      contract,
+      own: isOfCampaign(nearest, contract.maturity),
+      first: dayNumber(contract.from),
       last: Math.min(
-        dayNumber(to) + STALE_AFTER_DAYS,
-        dayNumber(lastTradingDay(nearest.cropType, maturity)),
+        dayNumber(contract.to) + STALE_AFTER_DAYS,
+        dayNumber(lastTradingDay(nearest.cropType, contract.maturity)),
       ),
     }))
-    .sort((a, b) => +b.own - +a.own || (a.maturity < b.maturity ? -1 : 1));
+    .sort((a, b) => +b.own - +a.own || (a.contract.maturity < b.contract.maturity ? -1 : 1));
 
-  const legs: { maturity: Month; first: number; last: number }[] = [];
+  const legs: { contract: L; first: number; last: number }[] = [];
   for (let day = dayNumber(span.from), end = dayNumber(span.to); day <= end; day++) {
-    const maturity = contracts.find(({ first, last }) => first <= day && day <= last)?.maturity;
+    const contract = candidates.find(({ first, last }) => first <= day && day <= last)?.contract;
     const leg = legs.at(-1);
-    if (leg && leg.maturity === maturity) leg.last = day;
-    else if (maturity) legs.push({ maturity, first: day, last: day });
+    if (leg && leg.contract === contract) leg.last = day;
+    else if (contract) legs.push({ contract, first: day, last: day });
   }
-  return legs.map(({ maturity, first, last }) => ({
-    maturity,
+  return legs.map(({ contract, first, last }) => ({
+    ...contract,
     from: dayFromNumber(first),
     to: dayFromNumber(last),
   }));
@@ -68,16 +68,16 @@ function frontMaturities(cropType: CropType) {
  * Joins the legs' prices with those stored as `front`, which name no contract. On a day that has
  * both, the contract wins if it is the one wanted, and not a later one standing in for it.
  */
-export function joinWithFront(
+export function joinWithFront<Point extends PricePoint>(
   nearest: Nearest,
-  legPoints: readonly PricePoint[],
-  frontPoints: readonly PricePoint[],
-): PricePoint[] {
+  legPoints: readonly Point[],
+  frontPoints: readonly Point[],
+): Point[] {
   const [first, last] = [frontPoints[0], frontPoints.at(-1)];
   if (!first || !last) return [...legPoints];
 
   const frontOn = frontMaturities(nearest.cropType);
-  const byDay = new Map(
+  const byDay = new Map<Day, Point>(
     frontPoints.map((point) => [point.day, { ...point, maturity: frontOn(point.day) }]),
   );
   const wantedOn = frontMaturities(nearest.cropType);

@@ -1,7 +1,7 @@
 // The market price that a crop is judged against, on the server and on the phone alike.
 import { type Cents, toCents } from '../amounts';
 import { type Campaign, campaignOfDelivery } from '../campaign';
-import { type Day, daysBetween, type Month, monthOf, parisDay } from '../dates';
+import { type Day, daysBetween, monthOf, parisDay } from '../dates';
 import { campaignOfContract, frontMaturity, isExpired } from './contracts';
 import { defaultPlace } from './places';
 import type { CropPrices, LatestPrice } from './schemas';
@@ -34,17 +34,12 @@ export const isStale = ({ day }: LatestPrice, today: Day): boolean =>
 export const liveContracts = ({ cropType, futures }: CropPrices, today: Day): LatestPrice[] =>
   futures.filter(({ series }) => series !== FRONT && !isExpired(cropType, series, today));
 
-/** Whether a contract is the calendar's front month, or an unlisted one that expires before it. */
-export function isFrontContract(cropType: CropPrices['cropType'], maturity: Month, day: Day) {
-  return maturity <= (frontMaturity(cropType, day) ?? maturity);
-}
-
 /** The front month: the first contract, unless the series stored as `front` is nearer or newer. */
 export function frontPrice(prices: CropPrices, today: Day): LatestPrice | null {
   const [first] = liveContracts(prices, today);
   const stored = prices.futures.find(({ series }) => series === FRONT);
   if (!first || !stored) return first ?? stored ?? null;
-  if (isFrontContract(prices.cropType, first.series, today)) {
+  if (first.series <= (frontMaturity(prices.cropType, today) ?? first.series)) {
     return stored.time > first.time ? stored : first;
   }
   return isStale(stored, today) && first.time > stored.time ? first : stored;

@@ -25,13 +25,15 @@ export function pastWindows(now: Date, startMonth: number, endMonth: number): Sa
   });
 }
 
+export const isSettlement = ({ kind }: PricePoint): boolean => kind === 'settlement';
+
 /** `points` are the daily prices inside the window. Only settlements count. */
 export function outcomeOf(
   campaign: Campaign,
   points: readonly PricePoint[],
   target: Cents,
 ): CampaignOutcome {
-  const high = extremesOf(points.filter(({ kind }) => kind === 'settlement'))?.high;
+  const high = extremesOf(points.filter(isSettlement))?.high;
   return {
     campaign,
     highEurT: high ? toEuros(high.cents) : null,

@@ -1,3 +1,19 @@
 import type { Feature } from '../feature';
+import { feedDemoPrices } from './demo/feed';
+import { marketRoutes } from './routes';
 
-export const marketFeature: Feature = {};
+const DEMO_TICK_MS = 30_000;
+
+export const marketFeature: Feature = {
+  routes: marketRoutes,
+  seedDemo: feedDemoPrices,
+  jobs: [
+    {
+      name: 'tick the demo prices',
+      everyMs: DEMO_TICK_MS,
+      run: feedDemoPrices,
+      waitsFirst: true,
+      demoOnly: true,
+    },
+  ],
+};
