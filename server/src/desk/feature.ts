@@ -1,9 +1,11 @@
 import type { Feature } from '../feature';
 import { bidRoutes, deskRoutes } from './routes';
+import { sheetRoutes } from './sheet-routes';
 
 export const deskFeature: Feature = {
-  routes(api, context) {
+  async routes(api, context) {
     bidRoutes(api, context);
     deskRoutes(api, context);
+    await sheetRoutes(api, context);
   },
 };

@@ -64,7 +64,6 @@ export function draftReader(
   const grade = column(positions.grade, readGrade);
   const campaign = column(positions.campaign, readCampaign);
   const month = column(positions.month, readMonth);
-  const site = column(positions.site, readSite);
   const terms = column(positions.terms, readTerms);
   const baseJuillet = column(positions.baseJuillet, readBaseJuillet);
   const increment = amounts(positions.increment);
@@ -102,7 +101,8 @@ export function draftReader(
       ...cropOf(row),
       campaign: campaign(row),
       deliveryMonth: month(row),
-      site: site(row),
+      // Not through a column reader, for which a site named "NC" would be a blank.
+      site: positions.site.map((at) => readSite(row.cells[at] ?? ''))[0],
       terms: terms(row) ?? implied.terms,
       baseJuillet: baseJuillet(row) ?? implied.baseJuillet,
       incrementEurT: increment(row),

@@ -44,8 +44,8 @@ export function amountReader(sample: Row[], positions: number[]): CellReader<num
       throw new TableError(OTHER_CURRENCY.test(text) ? 'euros_only' : 'cell_not_a_number');
     }
     if (asThousands === undefined) return asDecimals;
-    if (mark) return asThousands;
     if (Math.abs(asThousands) > MAX_PRICE_EUR_T) return asDecimals;
+    if (mark) return asThousands;
     throw new TableError('cell_ambiguous_number');
   };
 }

@@ -1,0 +1,221 @@
+import { Readable } from 'node:stream';
+import fc from 'fast-check';
+import { strToU8, unzipSync, zipSync } from 'fflate';
+import { describe, expect, test } from 'vitest';
+import writeExcelFile from 'write-excel-file/node';
+import { knownNames } from './columns';
+import { csvLines, readText, writeText } from './csv-writer';
+import { openTable } from './table';
+
+const options = {
+  headerScore: knownNames({ site: ['site'], price: ['prix', 'price'] }),
+  maxMegabytes: 4,
+  maxInMemoryMegabytes: 1,
+};
+
+async function read(source) {
+  const table = await openTable(typeof source === 'string' ? Buffer.from(source) : source, options);
+  const rows = [];
+  for await (const batch of table.batches) rows.push(...batch);
+  return {
+    ...table,
+    rows,
+    cells: rows.map(({ cells }) => cells),
+    lines: rows.map(({ line }) => line),
+  };
+}
+
+const refusalOf = (source) =>
+  read(source).then(
+    () => 'accepted',
+    ({ code, values }) => ({ code, line: values?.line }),
+  );
+
+describe('delimited text', () => {
+  const text = 'Site;Prix\nChâteaudun;214,50 €\nVoves;216\n';
+
+  test.each([
+    ['as it is', text],
+    ['with a byte-order mark', `\ufeff${text}`],
+    ['in UTF-16', Buffer.from(`\ufeff${text}`, 'utf16le')],
+    ['in Windows-1252', Buffer.from(text.replace('€', '\x80'), 'latin1')],
+    ['with Windows line ends', text.replaceAll('\n', '\r\n')],
+    ['with old Mac line ends', text.replaceAll('\n', '\r')],
+    ['without a last line end', text.trim()],
+    ['pasted from a spreadsheet', text.replaceAll(';', '\t')],
+    ['with bars', text.replaceAll(';', '|')],
+    ['with commas', 'Site,Prix\nChâteaudun,"214,50 €"\nVoves,216'],
+    ['with a declared separator', `sep=^\n${text.replaceAll(';', '^')}`],
+    ['padded', 'Site ; Prix\n Châteaudun\u00a0; "214,50 €" \nVoves ;216\n'],
+    ['under a title full of commas', `Prix, du jour, à Voves, en euros\n\n${text}`],
+    ['under a title with a quotation', `"Prix" du jour\n${text}`],
+    ['with empty rows', `${text.replace('\nVoves', '\n \n;\nVoves')};;;\n`],
+    ['with its header repeated', text.replace('Voves', 'Site;Prix\nVoves')],
+    ['a byte at a time', Readable.from([...Buffer.from(text)].map((byte) => Buffer.of(byte)))],
+  ])('reads a table %s', async (_, source) => {
+    const { header, cells } = await read(source);
+    expect([header.cells, ...cells]).toEqual([
+      ['Site', 'Prix'],
+      ['Châteaudun', '214,50 €'],
+      ['Voves', '216'],
+    ]);
+  });
+
+  test('numbers lines as an editor does', async () => {
+    const table = await read('Titre\r\n\r\nSite;Prix\r\n"Silo\r\nNord";1\r\n\r\nSud;2');
+    expect(table.above).toEqual([{ line: 1, cells: ['Titre'] }]);
+    expect(table.lines).toEqual([4, 7]);
+  });
+
+  test('loses nothing where quoted cells, accents and line ends straddle blocks', async () => {
+    const sites = Array.from({ length: 30_000 }, (_, index) => `éééééééééé\n€ "${index}"\nà`);
+    const file = csvLines([['Site', 'Prix'], ...sites.map((site) => [site, 1])]);
+    const { cells, lines } = await read(file.replaceAll('\n', '\r\n'));
+    expect(cells.map(([site]) => site)).toEqual(sites);
+    expect(lines).toEqual(sites.map((_, index) => 2 + 3 * index));
+  });
+
+  test('takes from a stream only as much as has been asked for', async () => {
+    let megabytes = 0;
+    async function* endless() {
+      yield Buffer.from('Site;Prix\n');
+      for (; ; megabytes++) yield Buffer.from('Voves;216\n'.repeat(100_000));
+    }
+    const table = await openTable(endless(), { ...options, maxMegabytes: Infinity });
+    expect(table.sample[0].cells).toEqual(['Voves', '216']);
+    expect(megabytes).toBeLessThan(5);
+  });
+
+  const lateAccent = Buffer.from(`Site;Prix\n${'Voves;216\n'.repeat(120_000)}Pr\xe9;1`, 'latin1');
+
+  test.each([
+    ['nothing', '', 'file_empty', undefined],
+    ['blank lines', '\n \n', 'file_empty', undefined],
+    ['no header', 'Voves;216\n', 'header_not_found', undefined],
+    ['binary content', Buffer.from('d0cf11e0a1b11ae10000', 'hex'), 'file_not_text', 1],
+    ['a change of encoding', lateAccent, 'file_not_text', 120_002],
+    ['an unquoted decimal comma', 'Site,Prix\nA,1\nB,214,50\n', 'more_cells_than_columns', 3],
+    ['an open quotation', 'Site;Prix\nA;1\n"B;2\nC;3\n', 'quote_mark_unclosed', 3],
+    ['a long cell', `Site;Prix\n${'x'.repeat(2001)};1\n`, 'cell_too_long', 2],
+    ['an endless line', 'x'.repeat(500_000), 'cell_too_long', undefined],
+    ['too many columns', `Site;Prix${';x'.repeat(499)}\n`, 'too_many_columns', 1],
+    [
+      'too many bytes',
+      `Site;Prix\n${`${'x'.repeat(999)};1\n`.repeat(5000)}`,
+      'file_too_large',
+      undefined,
+    ],
+  ])('refuses %s', async (_, source, code, line) => {
+    expect(await refusalOf(source)).toEqual({ code, line });
+  });
+});
+
+describe('workbooks', () => {
+  const workbook = (...sheets) =>
+    writeExcelFile(
+      sheets.map((data, index) => ({ data, sheet: `Feuille ${index + 1}`, dateFormat: 'mmm-yy' })),
+    ).toBuffer();
+
+  async function edited(change: (xml: string) => string) {
+    const files = unzipSync(
+      await workbook([
+        ['Site', 'Prix'],
+        ['Voves', 216],
+      ]),
+    );
+    const path = 'xl/worksheets/sheet1.xml';
+    return zipSync({ ...files, [path]: strToU8(change(Buffer.from(files[path]).toString())) });
+  }
+
+  test('reads the sheet that holds the table, and names the others that do', async () => {
+    const table = await read(
+      await workbook(
+        [['Mode d’emploi']],
+        [
+          ['Titre'],
+          [],
+          ['Site', 'Prix', 'Mois'],
+          [' Voves ', 1.125, new Date('2029-11-01')],
+          ['B', 0.1 + 0.2],
+        ],
+        [['Site', 'Prix']],
+      ),
+    );
+    expect(table.rows).toEqual([
+      { line: 4, cells: ['Voves', '1.1250', '2029-11-01'] },
+      { line: 5, cells: ['B', '0.3', ''] },
+    ]);
+    expect(table.otherSheets).toEqual(['Feuille 3']);
+  });
+
+  test.each([
+    ['unpacks past the limit', (xml) => xml + ' '.repeat(2_000_000)],
+    [
+      'has a stray value far out',
+      (xml) =>
+        xml.replace('r="2"', 'r="9000"').replace('"A2"', '"A9000"').replace('"B2"', '"XFD9000"'),
+    ],
+  ])('refuses one that %s', async (_, change) => {
+    expect(await refusalOf(await edited(change))).toMatchObject({ code: 'workbook_too_large' });
+  });
+
+  test('refuses a cut workbook, and another kind of archive', async () => {
+    const cut = (await workbook([['Site', 'Prix']])).subarray(0, 600);
+    for (const bytes of [cut, zipSync({ 'content.xml': strToU8('<a/>') })]) {
+      expect(await refusalOf(bytes)).toMatchObject({ code: 'workbook_unreadable' });
+    }
+  });
+});
+
+describe('JSON', () => {
+  const records = [
+    { site: 'A {"[', price: 1.125 },
+    { price: '216,5', note: null, site: 'B' },
+  ];
+
+  test('gives a column per key, and the line on which each record opens', async () => {
+    const table = await read(`\ufeff${JSON.stringify(records, null, 1)}`);
+    expect(table.header.cells).toEqual(['site', 'price', 'note']);
+    expect(table.rows).toEqual([
+      { line: 2, cells: ['A {"[', '1.1250', ''] },
+      { line: 6, cells: ['B', '216,5', ''] },
+    ]);
+  });
+
+  test('finds a list inside an object, and counts records that share a line', async () => {
+    expect((await read(JSON.stringify({ items: records, next: null }))).lines).toEqual([1, 2]);
+  });
+
+  test.each([
+    ['[{"site": "A",', 'json_unreadable'],
+    ['{"site": "A"}', 'json_unreadable'],
+    ['[{"site": "A"}, 3]', 'json_unreadable'],
+    ['[{"a": "site"}]', 'header_not_found'],
+    ['[]', 'file_empty'],
+  ])('refuses %s', async (source, code) => {
+    expect(await refusalOf(source)).toMatchObject({ code });
+  });
+});
+
+describe('writing', () => {
+  test.each(['=1+1', '+33 2', '-x', '@SUM(A1)', '007', '1/2'])('%s stays text', (text) => {
+    expect(writeText(text)).toBe(`'${text}`);
+  });
+
+  test('any text reads back the same', async () => {
+    const text = fc
+      .string({ unit: fc.constantFrom(...`'=-+"",;\t\n 1aé|<`), minLength: 1 })
+      .map((value) => value.trim())
+      .filter(Boolean);
+    const property = fc.asyncProperty(
+      fc.array(text),
+      fc.constantFrom(',', ';'),
+      async (texts, separator) => {
+        const rows = [['Site', 'Prix'], ...texts.map((value) => [writeText(value), 1])];
+        const { cells } = await read(csvLines(rows, separator));
+        expect(cells.map(([cell]) => readText(cell))).toEqual(texts);
+      },
+    );
+    await fc.assert(property, { seed: 1, numRuns: 200 });
+  });
+});
