@@ -98,12 +98,16 @@ function findSeparator(top: string, scoreOf: HeaderScore): string {
   requireText(top, 1);
   const declared = DECLARED_SEPARATOR.exec(top)?.[1];
   if (declared) return declared;
-  const text = top.split('\n', HEADER_SEARCH_LINES).join('\n');
+  const lines = top
+    .replaceAll('"', '')
+    .split('\n', HEADER_SEARCH_LINES)
+    .filter((line) => /[^\s;,|]/.test(line));
   const readings = SEPARATORS.map((separator) => ({
     separator,
-    rows: parseQuoted(text, separator)
-      .records.map((cells) => ({ line: 0, cells: cells.map((cell) => cell.trim()) }))
-      .filter(({ cells }) => cells.some(Boolean)),
+    rows: lines.map((line) => ({
+      line: 0,
+      cells: line.split(separator).map((cell) => cell.trim()),
+    })),
   }));
   // Of separators that score alike, as when a wrong one leaves the line whole, the busiest wins.
   const scoreWithWidth: HeaderScore = (cells) => {
