@@ -1,4 +1,4 @@
-import type { BidFields } from '@cropprice/core/bids/input';
+import { type BidFields, incrementField } from '@cropprice/core/bids/input';
 import { gradesOf } from '@cropprice/core/crop-types';
 import type { ProblemCode } from '@cropprice/core/problems/index';
 import { type CellReader, columnReader, placeOf } from '../table-files/columns';
@@ -58,7 +58,6 @@ export function draftReader(
       }
     };
   }
-  const amounts = (at: number[]) => column(at, amountReader(sample, at));
 
   const crop = column(positions.crop, readCrop);
   const grade = column(positions.grade, readGrade);
@@ -66,8 +65,11 @@ export function draftReader(
   const month = column(positions.month, readMonth);
   const terms = column(positions.terms, readTerms);
   const baseJuillet = column(positions.baseJuillet, readBaseJuillet);
-  const increment = amounts(positions.increment);
-  const transport = amounts(positions.transport);
+  const increment = column(
+    positions.increment,
+    amountReader(sample, positions.increment, incrementField),
+  );
+  const transport = column(positions.transport, amountReader(sample, positions.transport));
   const expiry = column(positions.expiry, readExpiry);
   const currency = column(positions.currency, readCurrency);
   const readPrice = amountReader(sample, priceColumns);

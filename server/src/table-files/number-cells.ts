@@ -1,4 +1,4 @@
-import { MAX_PRICE_EUR_T } from '@cropprice/core/fields';
+import { priceField } from '@cropprice/core/fields';
 import { type DecimalMark, readNumber } from '@cropprice/core/numbers';
 import type { CellReader } from './columns';
 import { TableError } from './errors';
@@ -31,9 +31,13 @@ function decimalMarkOf(texts: Iterable<string>): DecimalMark | undefined {
 
 /**
  * Reads the amounts in €/t of these columns. Whether `1.250` holds decimals or thousands is settled
- * by the columns' other cells, or by the larger reading being no possible price; else it is refused.
+ * by the columns' other cells, or by the larger reading breaking the field's rule; else it is refused.
  */
-export function amountReader(sample: Row[], positions: number[]): CellReader<number> {
+export function amountReader(
+  sample: Row[],
+  positions: number[],
+  rule = priceField,
+): CellReader<number> {
   const texts = sample.flatMap(({ cells }) => positions.map((position) => cells[position] ?? ''));
   const mark = decimalMarkOf(new Set(texts));
 
@@ -44,7 +48,7 @@ export function amountReader(sample: Row[], positions: number[]): CellReader<num
       throw new TableError(OTHER_CURRENCY.test(text) ? 'euros_only' : 'cell_not_a_number');
     }
     if (asThousands === undefined) return asDecimals;
-    if (Math.abs(asThousands) > MAX_PRICE_EUR_T) return asDecimals;
+    if (!rule.safeParse(asThousands).success) return asDecimals;
     if (mark) return asThousands;
     throw new TableError('cell_ambiguous_number');
   };
