@@ -1,6 +1,7 @@
 import { type Cents, roundHalfUp, toCents, toEuros } from '../amounts';
 import { type Campaign, harvestYear } from '../campaign';
 import { type Month, monthNumberOf, yearOf } from '../dates';
+import { MAX_PRICE_EUR_T } from '../fields';
 import type { Bid } from './schemas';
 
 /** The customary storage increment, in €/t for each half-month. */
@@ -24,9 +25,14 @@ export function incrementCount(campaign: Campaign, deliveryMonth: Month): number
 export const allInCents = (base: Cents, incrementMills: number, halfMonths: number): Cents =>
   roundHalfUp(base + (incrementMills * halfMonths) / 10);
 
-/** The highest price that an unfollowed buyer can bid without "check this price". */
-export const plausibleCeiling = (marketReference: Cents): Cents =>
-  Math.floor((marketReference * (100 + CHECK_ABOVE_MARKET_PCT)) / 100);
+/**
+ * The highest price that an unfollowed buyer can bid without "check this price". A reference that
+ * is missing or stale questions no price.
+ */
+export const plausibleCeiling = (reference: { cents: Cents; stale: boolean } | null): Cents =>
+  reference && !reference.stale
+    ? Math.floor((reference.cents * (100 + CHECK_ABOVE_MARKET_PCT)) / 100)
+    : toCents(MAX_PRICE_EUR_T);
 
 /** The farmer must deliver, and nobody has said what that costs. */
 export const transportNotSet = (bid: Pick<Bid, 'terms' | 'transportDeductionEurT'>): boolean =>

@@ -19,6 +19,7 @@ import {
   tonnesField,
 } from '../fields';
 import { problem } from '../problems/index';
+import { syncedEdit } from '../sync/record';
 import { bidStatusAt, expiryField, expiryInstant, isPastMonth } from './expiry';
 import { type BidFault, bidFaults } from './input';
 import { netPriceEurT } from './pricing';
@@ -30,33 +31,32 @@ export const QUOTE_VALIDITY_DAYS = 7;
  * The record that the phone keeps and syncs. No rule here depends on the date, since a quote may
  * reach the server long after it was written.
  */
-export const negotiatedQuoteSchema = z
-  .object({
-    id: idField,
-    buyerName: nameField,
-    /** Set when the name was picked from the directory. The buyer is never told. */
-    buyerId: idField.nullable(),
-    cropType: cropTypeField,
-    campaign: campaignField,
-    grade: gradeField,
-    priceEurT: priceField,
-    transportDeductionEurT: priceField,
-    date: dayField,
-    tonnes: tonnesField,
-    deliveryMonth: monthField,
-    site: textField(MAX_NAME_LENGTH),
-    expiresAt: instantField,
-    /** Closed once sold. Expiry is judged on reading. */
-    status: z.enum(['open', 'closed']),
-    createdAt: instantField,
-    updatedAt: instantField,
-    deleted: z.boolean(),
-  })
-  .refine((quote) => quote.transportDeductionEurT <= quote.priceEurT, {
+export const quoteRecord = syncedEdit.extend({
+  buyerName: nameField,
+  /** Set when the name was picked from the directory. The buyer is never told. */
+  buyerId: idField.nullable(),
+  cropType: cropTypeField,
+  campaign: campaignField,
+  grade: gradeField,
+  priceEurT: priceField,
+  transportDeductionEurT: priceField,
+  date: dayField,
+  tonnes: tonnesField,
+  deliveryMonth: monthField,
+  site: textField(MAX_NAME_LENGTH),
+  expiresAt: instantField,
+  /** Closed once sold. Expiry is judged on reading. */
+  status: z.enum(['open', 'closed']),
+  createdAt: instantField,
+});
+export const quoteEdit = quoteRecord.refine(
+  (quote) => quote.transportDeductionEurT <= quote.priceEurT,
+  {
     path: ['transportDeductionEurT'],
     ...problem('deduction_above_price'),
-  });
-export type NegotiatedQuote = z.output<typeof negotiatedQuoteSchema>;
+  },
+);
+export type NegotiatedQuote = z.output<typeof quoteRecord>;
 
 /** What the farmer types. */
 export const quoteFields = z.object({

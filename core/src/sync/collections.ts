@@ -1,10 +1,12 @@
 import type * as z from 'zod';
+import { quoteEdit, quoteRecord } from '../bids/quotes';
 import { noteEdit, noteSchema, saleEdit, saleSchema } from '../sales/schemas';
 
 /** What syncs, by its key in a request and a reply: `edit` goes up, `record` comes down. */
 export const collectionSchemas = {
   sales: { edit: saleEdit, record: saleSchema },
   notes: { edit: noteEdit, record: noteSchema },
+  negotiatedQuotes: { edit: quoteEdit, record: quoteRecord },
 };
 
 type Schemas = typeof collectionSchemas;

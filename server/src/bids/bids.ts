@@ -2,17 +2,27 @@ import { type Cents, toEuros } from '@cropprice/core/amounts';
 import { bidStatusAt } from '@cropprice/core/bids/expiry';
 import type { Bid } from '@cropprice/core/bids/schemas';
 import { parisMonth } from '@cropprice/core/dates';
-import { type SQL, sql } from 'drizzle-orm';
+import { type Column, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { ownedThrough } from '../access/ownership';
-import { type BidRow, bids } from './tables';
+import { type BidRow, bids, type negotiatedQuotes } from './tables';
 
 /** The owner is a buyer's id, from `buyerIdOf`. */
 export const ownedBids = ownedThrough(bids, bids.buyerId);
 
-/** `isOpenAt` as a condition on the bids table. */
-export const openAt = (now: Date): SQL =>
-  sql`(${bids.status} = 'open' and ${bids.expiresAt} > ${now.toISOString()}
-    and ${bids.deliveryMonth} >= ${parisMonth(now)})`;
+/** One parameter, however many ids there are. */
+export const isAnyOf = (column: Column, ids: readonly string[]): SQL =>
+  sql`${column} = any(${`{${ids.join(',')}}`}::uuid[])`;
+
+/** The present, as values or as the placeholders of a prepared statement. */
+export type Moment = Record<'now' | 'thisMonth', string | Placeholder>;
+export const momentOf = (now: Date) => ({ now: now.toISOString(), thisMonth: parisMonth(now) });
+
+/** `isOpenAt` as a condition. */
+export const isOpen = (table: typeof bids | typeof negotiatedQuotes, moment: Moment): SQL =>
+  sql`(${table.status} = 'open' and ${table.expiresAt} > ${moment.now}
+    and ${table.deliveryMonth} >= ${moment.thisMonth})`;
+
+export const openAt = (now: Date): SQL => isOpen(bids, momentOf(now));
 
 export const eurosOrNull = (cents: Cents | null) => (cents === null ? null : toEuros(cents));
 

@@ -1,7 +1,17 @@
+import type { NegotiatedQuote } from '@cropprice/core/bids/quotes';
 import type { BidStatus, DeliveryTerms } from '@cropprice/core/bids/schemas';
 import type { CropType, Grade } from '@cropprice/core/crop-types';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { buyers, userColumn } from '../accounts/tables';
 import { instant } from '../db/columns';
 
@@ -94,3 +104,34 @@ export const transportCosts = pgTable(
     index('transport_costs_buyer').on(table.buyerId),
   ],
 );
+
+/** Apart from `bids`, so that no query on those can reveal one. Written only through sync. */
+export const negotiatedQuotes = pgTable(
+  'negotiated_quotes',
+  {
+    farmerId: userColumn(),
+    id: uuid().notNull(),
+    buyerName: text().notNull(),
+    /** Not a foreign key: the farmer's record outlives the buyer's account. */
+    buyerId: uuid(),
+    cropType: text().$type<CropType>().notNull(),
+    campaign: text().notNull(),
+    grade: text().$type<Grade>().notNull(),
+    deliveryMonth: text().notNull(),
+    site: text().notNull(),
+    priceCents: integer().notNull(),
+    deductionCents: integer().notNull(),
+    kilograms: integer().notNull(),
+    date: date().notNull(),
+    status: text().$type<NegotiatedQuote['status']>().notNull(),
+    expiresAt: instant().notNull(),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+    deleted: boolean().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.farmerId, table.id] }),
+    index('negotiated_quotes_open').on(table.farmerId, table.cropType, table.expiresAt),
+  ],
+);
+export type QuoteRow = typeof negotiatedQuotes.$inferSelect;

@@ -1,11 +1,11 @@
 import { MAX_OPEN_BIDS } from '@cropprice/core/bids/schemas';
-import { and, type Column, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { buyers } from '../accounts/tables';
 import type { Context } from '../context';
 import { type Db, takeTurn } from '../db/database';
 import { Refusal } from '../http/refusal';
-import { openAt } from './bids';
+import { isAnyOf, openAt } from './bids';
 import { type BidToSave, type Revision, revise } from './revision';
 import { bidPrices, type BidRow, bids } from './tables';
 
@@ -14,10 +14,6 @@ export interface BidWrites {
   save?: BidToSave[];
   close?: string[] | 'all';
 }
-
-/** One parameter, however many ids there are. */
-export const isAnyOf = (column: Column, ids: readonly string[]): SQL =>
-  sql`${column} = any(${`{${ids.join(',')}}`}::uuid[])`;
 
 /** Held until the transaction ends. Take it before reading bids in order to change them. */
 export const lockDesk = (tx: Db, buyerId: string) => takeTurn(tx, `bids of ${buyerId}`);

@@ -1,4 +1,5 @@
 import type { CollectionName } from '@cropprice/core/sync/collections';
+import { quoteCollection } from '../bids/quotes';
 import { noteCollection } from '../sales/notes';
 import { saleCollection } from '../sales/sales';
 import type { Collection } from './collection';
@@ -6,4 +7,5 @@ import type { Collection } from './collection';
 export const collections: Record<CollectionName, Collection> = {
   sales: saleCollection,
   notes: noteCollection,
+  negotiatedQuotes: quoteCollection,
 };
