@@ -10,7 +10,7 @@ export const deskProblems = {
     fr: 'La fermeture d’un prix ne peut pas s’accompagner d’une modification',
   },
   sheet_column_missing: {
-    en: 'The header has no column named “{{english}}” or “{{french}}”',
+    en: 'The header has no “{{english}}” column',
     fr: 'Il manque une colonne « {{french}} » dans l’en-tête',
   },
   sheet_base_in_title: {
@@ -29,6 +29,7 @@ export const deskProblems = {
     en: 'No expiry. Fill in a “Valid until” column, or give one date for the whole sheet',
     fr: 'Validité absente. Remplissez une colonne « Validité », ou donnez une date pour tout le tableau',
   },
+  sheet_formula_failed: { en: 'This formula has failed', fr: 'Cette formule est en erreur' },
   sheet_not_yes_or_no: { en: 'Write yes or no', fr: 'Écrivez oui ou non' },
   sheet_grade_mismatch: {
     en: 'This grade does not go with the crop',

@@ -25,10 +25,11 @@ export interface Sheet {
   ignored: SheetReport['ignored'];
 }
 
-/** A footnote or a heading: one cell, which does not even name a crop. */
+/** A footnote, a heading or a row of units: it names no crop, and has one cell or no figure. */
 function isRemark({ cells }: Row): boolean {
-  const [text = '', other] = cells.filter(Boolean);
-  return other === undefined && !findCrop(text);
+  const filled = cells.filter(Boolean);
+  const text = filled.join(' ');
+  return (filled.length === 1 || !/\d/.test(text)) && !findCrop(text);
 }
 
 function addEntry(sheet: Sheet, { fields, ...entry }: Draft, defaultExpiry: string | undefined) {

@@ -79,6 +79,10 @@ export function draftReader(
     gridMonth: findMonth(header.cells[at] ?? ''),
   }));
 
+  const otherColumns = Object.values(positions)
+    .flat()
+    .filter((at) => !priceColumns.includes(at));
+
   function fault(row: Row, at: number | undefined, code: ProblemCode) {
     return new TableError(code, at === undefined ? { line: row.line } : placeOf(header, row, at));
   }
@@ -99,6 +103,10 @@ export function draftReader(
   return (row) => {
     const faultsBefore = faults.length;
     currency(row);
+    // A failed lookup is not a blank: it would publish a net without its deduction.
+    for (const at of otherColumns) {
+      if (row.cells[at] === '#N/A') faults.push(fault(row, at, 'sheet_formula_failed'));
+    }
     const shared = {
       ...cropOf(row),
       campaign: campaign(row),

@@ -52,6 +52,7 @@ describe('the sample sheet', () => {
       'with its months turned into dates',
       () => text.replace('nov-29', '01/11/2029').replace('12/2029', '47453'),
     ],
+    ['with a row of units', () => text.replace('Blé', ';;;€/t;€/t;\r\nBlé')],
     ['with a footnote', () => `${text}Prix HT sous réserve de qualité\r\n`],
     [
       'with English names',
@@ -152,6 +153,7 @@ describe('preview and apply', () => {
       row('A', 200),
       'Blé brassicole;12/2027;F;200;;31/01/2027',
       'Blé;12/2027;G;200;;',
+      'Blé;12/2027;H;200;#N/A;31/01/2027',
     );
     const { faults } = await desk.preview(faulty);
     expect(faults.map(({ code, values }) => [values.line, values.column, code])).toEqual([
@@ -167,6 +169,7 @@ describe('preview and apply', () => {
       [8, undefined, 'sheet_bid_repeated'],
       [10, 'Culture', 'sheet_grade_mismatch'],
       [11, 'Validité', 'sheet_expiry_missing'],
+      [12, 'Transport', 'sheet_formula_failed'],
     ]);
     const { status, body } = await desk.apply(faulty);
     expect([status, body.error.code]).toEqual([400, 'sheet_faulty']);

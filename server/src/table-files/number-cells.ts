@@ -6,6 +6,7 @@ import type { Row } from './rows';
 
 const EUROS_BEFORE = /^(?:€|eur)\s*/i;
 const EUROS_AFTER = /(?:€|euros?|eur)?\s?(?:ht)?\s?(?:\/\s?(?:tonnes?|t))?\s?(?:ht)?$/i;
+const SCIENTIFIC = /^\d(?:[.,]\d+)?e[+-]\d\d$/i;
 const OTHER_CURRENCY = /[$£¥]|\b(?:usd|gbp|chf|cad|pln)\b/i;
 
 const digitsOf = (text: string) =>
@@ -42,6 +43,7 @@ export function amountReader(
   const mark = decimalMarkOf(new Set(texts));
 
   return (text) => {
+    if (SCIENTIFIC.test(text)) return Number(text.replace(',', '.'));
     const digits = digitsOf(text);
     const [asDecimals, asThousands] = readNumber(digits, mark);
     if (asDecimals === undefined) {

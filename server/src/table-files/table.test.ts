@@ -160,6 +160,12 @@ describe('workbooks', () => {
     expect(await refusalOf(await edited(change))).toMatchObject({ code: 'workbook_too_large' });
   });
 
+  test('shows a failed formula, which would otherwise pass for a blank', async () => {
+    const failed = '<c r="B2" t="e"><f>Z9</f><v>#REF!</v></c>';
+    const table = await read(await edited((xml) => xml.replace(/<c r="B2".*?<\/c>/, failed)));
+    expect(table.cells).toEqual([['Voves', '#REF!']]);
+  });
+
   test('refuses a cut workbook, and another kind of archive', async () => {
     const cut = (await workbook([['Site', 'Prix']])).subarray(0, 600);
     for (const bytes of [cut, zipSync({ 'content.xml': strToU8('<a/>') })]) {

@@ -1,4 +1,4 @@
-import { Unzip, UnzipInflate } from 'fflate';
+import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 import { MEGABYTE } from './bytes';
 import { TableError } from './errors';
@@ -12,11 +12,13 @@ const UNPACK_STEP_BYTES = 2 ** 13;
 const BYTES_PER_CELL = 8;
 
 /** Counts what really comes out, since an archive's stated sizes can be wrong. */
-function unpack(bytes: Buffer, maxBytes: number): Buffer {
-  const parts: Uint8Array[] = [];
+function unpack(bytes: Buffer, maxBytes: number): [name: string, xml: string][] {
+  const files = new Map<string, Uint8Array[]>();
   let size = 0;
   const unzip = new Unzip((entry) => {
     if (!/\.(xml|rels)$/i.test(entry.name)) return;
+    const parts: Uint8Array[] = [];
+    files.set(entry.name, parts);
     entry.ondata = (error, part) => {
       if (error) throw error;
       size += part.length;
@@ -30,7 +32,7 @@ function unpack(bytes: Buffer, maxBytes: number): Buffer {
     unzip.push(bytes.subarray(at, end), end >= bytes.length);
     if (size > maxBytes) throw new TableError('workbook_too_large');
   }
-  return Buffer.concat(parts);
+  return [...files].map(([name, parts]) => [name, Buffer.concat(parts).toString('latin1')]);
 }
 
 const columnNumber = (letters: string) =>
@@ -50,12 +52,19 @@ function spannedCells(xml: string): number {
   return cells;
 }
 
+/** The reader takes a failed formula for an empty cell. As text, `#REF!` is seen and refused. */
+const withErrorsAsText = (xml: string) => xml.replaceAll(' t="e"', ' t="str"');
+
 async function readSheets(bytes: Buffer, maxBytes: number) {
   try {
-    if (spannedCells(unpack(bytes, maxBytes).toString('latin1')) > maxBytes / BYTES_PER_CELL) {
+    const files = unpack(bytes, maxBytes);
+    if (spannedCells(files.map(([, xml]) => xml).join('')) > maxBytes / BYTES_PER_CELL) {
       throw new TableError('workbook_too_large');
     }
-    return await readXlsxFile(bytes);
+    const checked = files.map(
+      ([name, xml]) => [name, Buffer.from(withErrorsAsText(xml), 'latin1')] as const,
+    );
+    return await readXlsxFile(Buffer.from(zipSync(Object.fromEntries(checked), { level: 0 })));
   } catch (error) {
     throw error instanceof TableError ? error : new TableError('workbook_unreadable');
   }
