@@ -28,8 +28,8 @@ export const alertNeeds: Record<AlertType, Needs> = {
   priceAbove: ofPriceAlerts,
   priceBelow: ofPriceAlerts,
   buyerBid: { cropType: 'optional', buyerId: 'optional', threshold: 'optional' },
-  trancheTriggered: { cropType: 'optional' },
-  wait: { cropType: 'optional' },
+  trancheTriggered: { cropType: 'required' },
+  wait: { cropType: 'required' },
 };
 
 const alertFields = z.object({

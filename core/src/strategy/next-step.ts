@@ -1,28 +1,43 @@
-import { type Kilograms, toKilograms, toTonnes } from '../amounts';
+import { type Cents, type Kilograms, toCents, toKilograms, toTonnes } from '../amounts';
 import type { Day } from '../dates';
 import type { Strategy, Tranche } from './schemas';
 import { sum } from './tranches';
+import { earliestCashDateToWait, lowestTargetToWaitFor } from './wait-signal';
 
 export type NextStep =
-  | { kind: 'soldOut' | 'complete' | 'wait' }
+  | { kind: 'soldOut' | 'complete' }
   | { kind: 'sellNow'; tonnes: number }
-  | { kind: 'sellAt'; tonnes: number; priceEurT: number }
+  | { kind: 'sellAt' | 'wait'; tonnes: number; priceEurT: number }
   | { kind: 'windowAhead' | 'windowOver'; day: Day };
 
+interface Situation {
+  unsoldKg: Kilograms;
+  cashNeedDate: Day | null;
+  /** The nearest futures price, or null when there is none to act on. */
+  marketCents: Cents | null;
+  today: Day;
+}
+
+const canWait = (target: Cents, { marketCents, cashNeedDate, today }: Situation) =>
+  marketCents !== null &&
+  target >= lowestTargetToWaitFor(marketCents) &&
+  (cashNeedDate === null || cashNeedDate >= earliestCashDateToWait(today));
+
 /** What the strategy asks of the farmer today. It never asks for more than is left to sell. */
-export function nextStep(strategy: Strategy, unsold: Kilograms, today: Day): NextStep {
+export function nextStep(strategy: Strategy, situation: Situation): NextStep {
+  const { unsoldKg, today } = situation;
   const leftOf = (tranches: Tranche[]) => {
     const left = tranches.map(({ tonnes, soldTonnes }) => toKilograms(tonnes - soldTonnes));
-    return toTonnes(Math.min(unsold, sum(left)));
+    return toTonnes(Math.min(unsoldKg, sum(left)));
   };
   const triggered = strategy.tranches.filter(({ status }) => status === 'triggered');
   const next = strategy.tranches.find(({ status }) => status === 'open');
 
-  if (unsold <= 0) return { kind: 'soldOut' };
+  if (unsoldKg <= 0) return { kind: 'soldOut' };
   if (triggered.length > 0) return { kind: 'sellNow', tonnes: leftOf(triggered) };
   if (!next) return { kind: 'complete' };
   if (today > strategy.windowEnd) return { kind: 'windowOver', day: strategy.windowEnd };
   if (today < strategy.windowStart) return { kind: 'windowAhead', day: strategy.windowStart };
-  if (strategy.waitSignal) return { kind: 'wait' };
-  return { kind: 'sellAt', tonnes: leftOf([next]), priceEurT: next.triggerPriceEurT };
+  const kind = canWait(toCents(strategy.targetPriceEurT), situation) ? 'wait' : 'sellAt';
+  return { kind, tonnes: leftOf([next]), priceEurT: next.triggerPriceEurT };
 }

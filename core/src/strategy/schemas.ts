@@ -64,7 +64,5 @@ export const strategySchema = z.object({
   windowStart: z.string(),
   windowEnd: z.string(),
   tranches: z.array(trancheSchema),
-  /** The market price that calls for waiting, while the wait signal holds. */
-  waitSignal: sourcedPrice.nullable(),
 });
 export type Strategy = z.infer<typeof strategySchema>;

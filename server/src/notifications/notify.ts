@@ -5,11 +5,15 @@ import { type Db, onlyRow, queryRows } from '../db/database';
 import { wakeOutbox } from './outbox';
 import { notifications, outbox } from './tables';
 
+/** Any number of rows as one parameter. Follow it with `as name(column type, …)`. */
+export const recordsOf = (rows: object[]): SQL =>
+  sql`jsonb_to_recordset(${JSON.stringify(rows)}::text::jsonb)`;
+
 /**
- * Stores and queues notifications in one statement, and counts them. `queries` is the list of a
- * WITH clause; its last, `fresh`, gives `user_id`, `news` (jsonb) and `buyer_id`.
+ * Stores and queues notifications in one statement. `queries` is the list of a
+ * WITH clause; one of them, `fresh`, gives `user_id`, `news` (jsonb) and `buyer_id`.
  */
-export async function notifyFrom(tx: Db, context: Context, queries: SQL): Promise<number> {
+export async function notifyFrom(tx: Db, context: Context, queries: SQL): Promise<void> {
   const { count } = onlyRow(
     await queryRows<{ count: number }>(
       tx,
@@ -24,7 +28,6 @@ export async function notifyFrom(tx: Db, context: Context, queries: SQL): Promis
     ),
   );
   if (count > 0) await wakeOutbox(tx);
-  return count;
 }
 
 /** Adds to these users' lists, and pushes once the transaction commits. There is no cooldown. */
@@ -39,7 +42,7 @@ export async function notifyUsers(
     context,
     sql`fresh as (
       select "userId" as user_id, news, null::uuid as buyer_id
-      from jsonb_to_recordset(${JSON.stringify(messages)}::text::jsonb) as ("userId" uuid, news jsonb)
+      from ${recordsOf(messages)} as ("userId" uuid, news jsonb)
     )`,
   );
 }

@@ -1,3 +1,83 @@
-import type { Feature } from '../feature';
+import { MINUTE_MS } from '@cropprice/core/dates';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { isAnyOf } from '../bids/bids';
+import { bids } from '../bids/tables';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { crops } from '../farm/tables';
+import type { Feature, Listeners } from '../feature';
+import { fireTrancheAlerts, fireWaitAlerts } from './alert-rules';
+import { seedStrategies } from './demo';
+import { marketsOf } from './market-prices';
+import { recountTranches } from './progress';
+import { strategyRoutes } from './routes';
+import { strategies } from './tables';
+import { reviewStrategies, tellStrategyChanged, triggerOnBids, triggerOnMarket } from './triggers';
 
-export const strategyFeature: Feature = {};
+const REVIEW_EVERY_MS = 5 * MINUTE_MS;
+
+/** True when any of these crops has a strategy. */
+async function recount(tx: Db, context: Context, farmerId: string, cropIds: string[]) {
+  const planned = await tx
+    .select({ crop: crops })
+    .from(strategies)
+    .innerJoin(crops, eq(crops.id, strategies.cropId))
+    .where(and(eq(crops.farmerId, farmerId), isAnyOf(crops.id, cropIds)))
+    .orderBy(crops.id);
+  for (const { crop } of planned) await recountTranches(tx, crop);
+  if (planned.length > 0) await tellStrategyChanged(tx, context, [farmerId]);
+  return planned.length > 0;
+}
+
+const on: Listeners = {
+  async quotesArrived(tx, { quotes }, context) {
+    const scope = inArray(crops.cropType, [...new Set(quotes.map(({ cropType }) => cropType))]);
+    const moved = (await marketsOf(tx, context, scope)).filter(({ cropType, price }) =>
+      quotes.some((quote) => quote.cropType === cropType && quote.series === price.series),
+    );
+    if (moved.length === 0) return;
+    await triggerOnMarket(tx, context, moved, scope);
+    await fireTrancheAlerts(tx, context, scope);
+    await fireWaitAlerts(tx, context, moved);
+  },
+  async bidsPublished(tx, { bidIds }, context) {
+    const scope = sql`(crops.crop_type, crops.campaign, crops.grade) in (
+      select crop_type, campaign, grade from ${bids} where ${isAnyOf(bids.id, bidIds)})`;
+    await triggerOnBids(tx, context, scope);
+    await fireTrancheAlerts(tx, context, scope);
+  },
+  async farmerBidsChanged(tx, { farmerId }, context) {
+    const scope = eq(crops.farmerId, farmerId);
+    await triggerOnBids(tx, context, scope);
+    await fireTrancheAlerts(tx, context, scope);
+  },
+  async salesChanged(tx, { farmerId, cropIds }, context) {
+    await recount(tx, context, farmerId, cropIds);
+  },
+  async cropChanged(tx, { farmerId, cropId }, context) {
+    if (await recount(tx, context, farmerId, [cropId])) {
+      await reviewStrategies(tx, context, eq(crops.id, cropId));
+    }
+  },
+};
+
+/**
+ * Catches what time alone changes: a window opens, a contract expires, a cooldown ends. Each step
+ * commits by itself, so that it never holds one lock while waiting for another.
+ */
+async function reviewAll(context: Context): Promise<void> {
+  const { db } = context;
+  const all = sql`true`;
+  await db.transaction((tx) => triggerOnBids(tx, context, all));
+  await db.transaction(async (tx) =>
+    triggerOnMarket(tx, context, await marketsOf(tx, context, all), all),
+  );
+  await db.transaction((tx) => fireTrancheAlerts(tx, context, all));
+}
+
+export const strategyFeature: Feature = {
+  routes: strategyRoutes,
+  on,
+  jobs: [{ name: 'review strategies', everyMs: REVIEW_EVERY_MS, run: reviewAll }],
+  seedDemo: seedStrategies,
+};

@@ -1,0 +1,71 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { BidAnnouncements } from '../bids/announcements';
+import { isAnyOf, momentOf } from '../bids/bids';
+import { bids } from '../bids/tables';
+import { costOfSite, countsFor, farmerNetCents } from '../bids/viewer';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { tellAlertsChanged } from './alerts';
+import { fireAlerts, lockingAlerts } from './fire';
+import { alerts } from './tables';
+
+/** Following a buyer adds its alert. Unfollowing removes every alert that names it. */
+export async function mirrorFollow(
+  tx: Db,
+  { farmerId: userId, buyerId, following }: BidAnnouncements['followChanged'],
+  context: Context,
+): Promise<void> {
+  if (following) {
+    const createdAt = context.clock();
+    await tx.insert(alerts).values({ userId, type: 'buyerBid', buyerId, createdAt });
+  } else {
+    await tx.delete(alerts).where(and(eq(alerts.userId, userId), eq(alerts.buyerId, buyerId)));
+  }
+  await tellAlertsChanged(tx, context, userId);
+}
+
+/** Tells each follower once, of the published bid that nets them most. */
+export function fireBidAlerts(
+  tx: Db,
+  { buyerId, bidIds }: BidAnnouncements['bidsPublished'],
+  context: Context,
+): Promise<void> {
+  // A premium grade always nets more, so the grades that the farmer grows come first.
+  const bestForAlert = sql`
+    select bids.id, bids.crop_type, bids.campaign, bids.grade, bids.site, bids.delivery_month,
+      ${farmerNetCents} as net, count(*) over () as bid_count,
+      coalesce(bids.crop_type || bids.grade = any(grown.grades), false) as is_grown_grade
+    from published as bids left join transport_costs on ${costOfSite(alerts.userId)}
+    where ${countsFor(alerts.userId, momentOf(context.clock()))}
+      and coalesce(bids.crop_type = alerts.crop_type, bids.crop_type = any(grown.types), true)
+      and ${farmerNetCents} >= coalesce(alerts.threshold_cents, 0)
+    order by is_grown_grade desc, net desc, bids.delivery_month, bids.id limit 1`;
+
+  const cropToOpen = sql`
+    select id from crops where farmer_id = alerts.user_id and crop_type = best.crop_type
+    order by campaign = best.campaign desc, grade = best.grade desc, campaign desc, id limit 1`;
+
+  return fireAlerts(tx, context, 'buyerBid', (isArmed) => ({
+    due: sql`
+      with published as materialized (select * from ${bids} where ${isAnyOf(bids.id, bidIds)})
+      select alerts.id, alerts.user_id, follows.buyer_id, best.net, best.is_grown_grade,
+        jsonb_build_object(
+          'type', alerts.type, 'cropType', best.crop_type, 'cropId', (${cropToOpen}),
+          'bidId', best.id, 'buyerName', buyers.name, 'site', best.site,
+          'deliveryMonth', best.delivery_month, 'netPriceEurT', best.net / 100::float8,
+          'bidCount', best.bid_count) as news
+      from follows
+      join buyers on buyers.id = follows.buyer_id
+      join alerts on alerts.user_id = follows.farmer_id
+        and (alerts.buyer_id is null or alerts.buyer_id = follows.buyer_id),
+      lateral (
+        select array_agg(crop_type) as types, array_agg(crop_type || grade) as grades
+        from crops where farmer_id = alerts.user_id
+      ) grown,
+      lateral (${bestForAlert}) best
+      where follows.buyer_id = ${buyerId} and ${isArmed}
+      ${lockingAlerts}`,
+    fresh: sql`
+      select distinct on (user_id) * from due order by user_id, is_grown_grade desc, net desc`,
+  }));
+}

@@ -1,0 +1,32 @@
+import type { AlertType } from '@cropprice/core/alerts/schemas';
+import type { CropType } from '@cropprice/core/crop-types';
+import { isNotNull, sql } from 'drizzle-orm';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { buyers, userColumn } from '../accounts/tables';
+import { instant } from '../db/columns';
+
+export const alerts = pgTable(
+  'alerts',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: userColumn(),
+    type: text().$type<AlertType>().notNull(),
+    cropType: text().$type<CropType>(),
+    maturity: text(),
+    buyerId: uuid().references(() => buyers.id, { onDelete: 'cascade' }),
+    thresholdCents: integer(),
+    enabled: boolean().notNull().default(true),
+    /** The cooldown runs from here. Nothing that the user can do resets it. */
+    lastFiredAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('alerts_user').on(table.userId),
+    index('alerts_buyer').on(table.buyerId).where(isNotNull(table.buyerId)),
+    // A quote reads only the range of thresholds that it passes.
+    index('alerts_threshold')
+      .on(table.type, table.cropType, sql`coalesce(${table.maturity}, '')`, table.thresholdCents)
+      .where(sql`${table.enabled}`),
+  ],
+);
+export type AlertRow = typeof alerts.$inferSelect;

@@ -1,0 +1,73 @@
+import { parisDay } from '@cropprice/core/dates';
+import { type SQL, sql } from 'drizzle-orm';
+import { bestBidsQuery } from '../bids/best';
+import type { Context } from '../context';
+import { type Db, queryRows } from '../db/database';
+import { fireTrancheAlerts } from './alert-rules';
+import { type CropMarket, marketsOf, strategiesWithMarket } from './market-prices';
+
+export const tellStrategyChanged = (tx: Db, { live }: Context, userIds: string[]) =>
+  live.send(tx, { userIds }, { topic: 'strategy' });
+
+const canTrigger = (now: Date) => sql`(tranches.status = 'open'
+  and ${parisDay(now)} between strategies.window_start and strategies.window_end)`;
+
+/** `offered` selects `crop_id`, `cents` and `price` (a SourcedPrice), at most once for each crop. */
+async function triggerTranches(tx: Db, context: Context, offered: SQL): Promise<void> {
+  const now = context.clock();
+  const triggered = await queryRows<{ farmerId: string }>(
+    tx,
+    sql`
+      with offered as materialized (${offered}),
+      reached as (
+        select tranches.id, offered.price, crops.farmer_id
+        from offered
+        join crops on crops.id = offered.crop_id
+        join strategies on strategies.crop_id = offered.crop_id
+        join tranches on tranches.strategy_id = strategies.id
+        where ${canTrigger(now)} and tranches.trigger_cents <= offered.cents
+        order by tranches.id for no key update of tranches
+      )
+      update tranches
+      set status = 'triggered', triggered_at = ${now.toISOString()}, triggered_by = reached.price
+      from reached where tranches.id = reached.id
+      returning reached.farmer_id as "farmerId"`,
+  );
+  await tellStrategyChanged(
+    tx,
+    context,
+    triggered.map(({ farmerId }) => farmerId),
+  );
+}
+
+// In these, `scope` is a condition on the crops table.
+
+export async function triggerOnMarket(tx: Db, context: Context, markets: CropMarket[], scope: SQL) {
+  if (markets.length === 0) return;
+  await triggerTranches(
+    tx,
+    context,
+    sql`select strategies.crop_id, market.cents, market.price
+      from ${strategiesWithMarket(markets)} where ${scope}`,
+  );
+}
+
+export async function triggerOnBids(tx: Db, context: Context, scope: SQL): Promise<void> {
+  const awaitingAPrice = sql`${scope} and exists (
+    select from strategies join tranches on tranches.strategy_id = strategies.id
+    where strategies.crop_id = crops.id and ${canTrigger(context.clock())})`;
+  await triggerTranches(
+    tx,
+    context,
+    sql`select crop_id, net_cents as cents, jsonb_build_object(
+        'source', 'bid', 'name', buyer_name, 'priceEurT', net_cents / 100::float8) as price
+      from (${await bestBidsQuery(tx, context, awaitingAPrice)}) best`,
+  );
+}
+
+/** Holds strategies against the prices as they stand. Bids go first: one can be sold to at once. */
+export async function reviewStrategies(tx: Db, context: Context, scope: SQL): Promise<void> {
+  await triggerOnBids(tx, context, scope);
+  await triggerOnMarket(tx, context, await marketsOf(tx, context, scope), scope);
+  await fireTrancheAlerts(tx, context, scope);
+}
