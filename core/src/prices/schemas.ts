@@ -55,6 +55,8 @@ const seriesNameSchema = z.object({
   name: z.string(),
 });
 
+export const seriesSchema = seriesNameSchema.extend({ grade: z.enum(priceGrades).nullable() });
+
 export const heldQuoteSchema = seriesNameSchema.extend({
   id: z.string(),
   kind: z.enum(quoteKinds),
@@ -77,8 +79,7 @@ export const storeReportSchema = z.object({
   ),
   spikes: z.array(heldQuoteSchema),
   series: z.array(
-    seriesNameSchema.extend({
-      grade: z.enum(priceGrades).nullable(),
+    seriesSchema.extend({
       isNew: z.boolean(),
       count: z.number(),
       firstDay: z.string(),

@@ -34,4 +34,70 @@ export const priceProblems = {
     en: 'The demo has generated prices and takes no others. Use `cropprice serve`',
     fr: 'La démo a des prix générés et n’en reçoit pas d’autres. Utilisez `cropprice serve`',
   },
+  date_format: {
+    en: 'Must be DD/MM/YYYY, MM/DD/YYYY or YYYY-MM-DD',
+    fr: 'Format attendu : DD/MM/YYYY, MM/DD/YYYY ou YYYY-MM-DD',
+  },
+  date_month_first: {
+    en: 'This date puts the month first. Add --date-format MM/DD/YYYY',
+    fr: 'Cette date commence par le mois. Ajoutez --date-format MM/DD/YYYY',
+  },
+  date_column_missing: {
+    en: 'No header with a date column was found at the top of the file. Name it with --date-column',
+    fr: 'Aucun en-tête avec une colonne de dates. Nommez-la avec --date-column',
+  },
+  price_column_missing: {
+    en: 'None of these columns is known as a price, a maturity or a place: {{columns}}. Name the prices with --price-column',
+    fr: 'Aucune de ces colonnes n’est un prix, une échéance ou une place : {{columns}}. Nommez les prix avec --price-column',
+  },
+  named_column_missing: {
+    en: 'There is no column “{{name}}”. The columns are {{columns}}',
+    fr: 'Il n’y a pas de colonne « {{name}} ». Les colonnes sont {{columns}}',
+  },
+  price_unit: { en: 'Prices must be in euros per tonne', fr: 'Les prix doivent être en €/t' },
+  contract_unknown: {
+    en: 'Not a maturity or a contract, such as 2026-12, Déc-26, EBMZ26 or front',
+    fr: 'Échéance ou contrat attendu, comme 2026-12, Déc-26, EBMZ26 ou front',
+  },
+  crop_not_stated: {
+    en: 'Nothing says which crop this price is for. Add --crop or --crop-column',
+    fr: 'Rien n’indique la culture de ce prix. Ajoutez --crop ou --crop-column',
+  },
+  market_not_stated: {
+    en: 'Is this a futures or a physical price? Add --market futures, or --market physical with --place',
+    fr: 'Prix à terme ou physique ? Ajoutez --market futures, ou --market physical avec --place',
+  },
+  place_not_stated: {
+    en: 'Nothing says which place this price is for. Add --place or --place-column',
+    fr: 'Rien n’indique la place de ce prix. Ajoutez --place ou --place-column',
+  },
+  market_contradicted: {
+    en: 'This price is for {{name}}, which does not fit --market {{market}}',
+    fr: 'Ce prix concerne {{name}}, ce qui contredit --market {{market}}',
+  },
+  crop_contradicted: {
+    en: 'This price names two crops, {{first}} and {{second}}',
+    fr: 'Ce prix désigne deux cultures, {{first}} et {{second}}',
+  },
+  prices_clash: {
+    en: 'Lines {{first}} and {{second}} give two prices for one series and date: {{firstPrice}} and {{secondPrice}}. Keep one',
+    fr: 'Les lignes {{first}} et {{second}} donnent deux prix pour une même série et une même date : {{firstPrice}} et {{secondPrice}}. Gardez-en un',
+  },
+  prices_none: {
+    en: 'The file holds no price that can be stored{{reasons}}',
+    fr: 'Le fichier ne contient aucun prix à enregistrer{{reasons}}',
+  },
+  prices_too_many: {
+    en: 'The file holds more than {{limit}} prices. Split it',
+    fr: 'Le fichier contient plus de {{limit}} prix. Découpez-le',
+  },
+  import_unknown: {
+    en: 'There is no import {{id}}. `cropprice prices imports` lists them',
+    fr: 'Il n’y a pas d’import {{id}}. `cropprice prices imports` en donne la liste',
+  },
+  import_undone: { en: 'Import {{id}} is already undone', fr: 'L’import {{id}} est déjà annulé' },
+  held_unknown: {
+    en: 'No held price has the id {{id}}. `cropprice prices held` lists them',
+    fr: 'Aucun prix retenu n’a l’identifiant {{id}}. `cropprice prices held` en donne la liste',
+  },
 } satisfies ProblemCatalog;

@@ -78,6 +78,8 @@ export const priceImports = pgTable('price_imports', {
   importedAt: instant().notNull(),
   added: integer().notNull(),
   corrected: integer().notNull(),
+  /** The series that had no grade before this import. */
+  gradedSeries: integer().array().notNull(),
   undoneAt: instant(),
 });
 

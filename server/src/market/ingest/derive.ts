@@ -35,6 +35,16 @@ export const keysAsRows = (keys: QuoteKey[]) => sql`(
   from json_to_recordset(${JSON.stringify(keys)}::text::json)
     as key("seriesId" int, time float8, kind quote_kind))`;
 
+/** The series changed by a statement that returns the `series_id` and `time` of its quotes. */
+export const changesIn = (tx: Db, statement: SQL) =>
+  queryRows<SeriesChange & { count: number }>(
+    tx,
+    sql`
+      with changed as (${statement})
+      select series_id as "seriesId", ${inMs(sql`min(time)`)} as since, count(*)::int
+      from changed group by series_id`,
+  );
+
 /**
  * Where each series' work starts. The quote before a change has a new neighbour, so the last sound
  * one before that is the first whose standing is sure.

@@ -1,11 +1,14 @@
 import { toEuros } from '@cropprice/core/amounts';
 import type { HeldQuote } from '@cropprice/core/prices/schemas';
 import { type SQL, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
 import { type Db, queryRows } from '../../db/database';
-import { inMs } from './derive';
+import { Refusal } from '../../http/refusal';
+import { changesIn, derive, inMs, publish, takePricesTurn } from './derive';
 
 /** Of the stored quote `q`. */
 export const isHeld = sql`q.spike and not q.accepted`;
+/** It changes with the price, so that a price corrected meanwhile is not accepted unseen. */
 const heldId = sql`left(md5(concat_ws(' ', q.series_id, ${inMs(sql`q.time`)}, q.kind, q.price_cents)), 10)`;
 
 type Row = Omit<HeldQuote, 'time'> & { time: number };
@@ -34,4 +37,20 @@ export async function listHeld(db: Db, condition: SQL, limit: number): Promise<H
     previousPrice: previousPrice && toEuros(previousPrice),
     nextPrice: nextPrice && toEuros(nextPrice),
   }));
+}
+
+/** Lets held prices onto the charts, all of them or none. */
+export async function acceptHeld(tx: Db, context: Context, ids: string[]): Promise<HeldQuote[]> {
+  await takePricesTurn(tx);
+  const chosen = sql`${heldId} in ${ids}`;
+  const held = await listHeld(tx, chosen, ids.length);
+  const unknown = ids.find((id) => !held.some((quote) => quote.id === id));
+  if (unknown) throw new Refusal(404, 'held_unknown', { id: unknown });
+
+  const changes = await changesIn(
+    tx,
+    sql`update quotes q set accepted = true where ${isHeld} and ${chosen} returning series_id, time`,
+  );
+  await publish(tx, context, (await derive(tx, changes)).latest);
+  return held;
 }

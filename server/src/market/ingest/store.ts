@@ -76,7 +76,7 @@ export async function storeBatches(
 ): Promise<StoreReport & { importId: number | null }> {
   const sources = await stage(tx, copy, batches);
   await takePricesTurn(tx);
-  const { targets, leftOut } = await findTargets(tx, sources);
+  const { targets, leftOut, gradedSeries } = await findTargets(tx, sources);
   const series = stagedSeries(targets);
   if (mayRepeat(targets)) {
     const clash = refuseClash && (await firstClash(tx, series));
@@ -90,7 +90,7 @@ export async function storeBatches(
   const corrected = sum(differences, (difference) => difference.corrected);
   let importId = null;
   if (fileName !== undefined && !preview && differences.length > 0) {
-    const record = { fileName, importedAt: context.clock(), added, corrected };
+    const record = { fileName, importedAt: context.clock(), added, corrected, gradedSeries };
     importId = onlyRow(await tx.insert(priceImports).values(record).returning()).id;
   }
   if (added > 0) await addNew(tx, series, importId);

@@ -46,6 +46,7 @@ export async function findTargets(tx: Db, sources: Source[]) {
 
   const targets: Target[] = [];
   const leftOut: LeftOut[] = [];
+  const gradedSeries: number[] = [];
   for (const series of [...stored, ...created]) {
     const { id, market, cropType, name } = series;
     const group = groups.get(seriesIdentity(series)) ?? [];
@@ -53,6 +54,7 @@ export async function findTargets(tx: Db, sources: Source[]) {
     const kept = gradesKept(cropType, series.grade, stated);
     const grade = series.grade ?? kept.find(Boolean) ?? null;
     if (grade !== series.grade) {
+      gradedSeries.push(id);
       await tx.update(priceSeries).set({ grade }).where(eq(priceSeries.id, id));
     }
     for (const other of group.filter((source) => !kept.includes(source.grade))) {
@@ -65,5 +67,5 @@ export async function findTargets(tx: Db, sources: Source[]) {
     const keptSources = group.filter((source) => kept.includes(source.grade));
     targets.push({ id, market, cropType, name, grade, isNew, sources: keptSources });
   }
-  return { targets, leftOut };
+  return { targets, leftOut, gradedSeries };
 }
