@@ -1,5 +1,15 @@
 // A series over a range, and the compact form in which it is sent and cached on the phone.
-import { type Day, DAY_MS, dayFromNumber, dayNumber, type Month, parisDay } from '../dates';
+import {
+  type Day,
+  DAY_MS,
+  dayFromNumber,
+  dayNumber,
+  firstDayOf,
+  lastDayOf,
+  type Month,
+  monthOf,
+  parisDay,
+} from '../dates';
 import type { PackedHistory } from './schemas';
 import type { PricePoint } from './series';
 
@@ -13,6 +23,22 @@ export interface History extends Pick<
 
 /** Where a day stands on the time axis. Noon UTC is the same date in Paris. */
 export const timeOfDay = (day: Day): number => (dayNumber(day) + 0.5) * DAY_MS;
+
+/** `timeOfDay` and `day` for day numbers. A date is formatted once a month, as that is slow. */
+export function dayPlacer(): (days: number) => Pick<PricePoint, 'time' | 'day'> {
+  let month = { prefix: '', first: NaN, last: NaN };
+  return (days) => {
+    if (!(days >= month.first && days <= month.last)) {
+      const name = monthOf(dayFromNumber(days));
+      const [first, last] = [dayNumber(firstDayOf(name)), dayNumber(lastDayOf(name))];
+      month = { prefix: `${name}-`, first, last };
+    }
+    const day = month.prefix + String(days - month.first + 1).padStart(2, '0');
+    return { time: (days + 0.5) * DAY_MS, day };
+  };
+}
+
+const placeInSession = (time: number) => ({ time, day: parisDay(new Date(time)) });
 
 const differences = (values: number[]) => values.map((value, i) => value - (values[i - 1] ?? 0));
 
@@ -45,19 +71,14 @@ export function unpackHistory(packed: PackedHistory): History {
   const { times, cents, kinds, maturities, ...span } = packed;
   const kindAt = replay(kinds, 'settlement');
   const maturityAt = replay(maturities, null);
-  const daily = span.unit === 'day';
+  const place = span.unit === 'day' ? dayPlacer() : placeInSession;
   let count = 0;
   let price = 0;
   const points = times.map((step, index) => {
     count += step;
     price += cents[index] ?? 0;
-    return {
-      time: daily ? (count + 0.5) * DAY_MS : count,
-      day: daily ? dayFromNumber(count) : parisDay(new Date(count)),
-      cents: price,
-      kind: kindAt(index),
-      maturity: maturityAt(index),
-    };
+    const { time, day } = place(count);
+    return { time, day, cents: price, kind: kindAt(index), maturity: maturityAt(index) };
   });
   return { ...span, points };
 }

@@ -1,12 +1,13 @@
 // Stored prices as the points of a line.
 import type { Cents } from '@cropprice/core/amounts';
-import { addDays, type Day, DAY_MS, dayFromNumber, parisInstant } from '@cropprice/core/dates';
+import { addDays, type Day, parisInstant } from '@cropprice/core/dates';
 import {
   joinWithFront,
   type Nearest,
   planLegs,
   type Span,
 } from '@cropprice/core/market/continuous';
+import { dayPlacer } from '@cropprice/core/market/history';
 import { FRONT, type PricePoint, type QuoteKind } from '@cropprice/core/market/series';
 import { and, eq, gte, lt, sql } from 'drizzle-orm';
 import { type Db, queryRows } from '../db/database';
@@ -44,15 +45,12 @@ export async function dailyPoints(db: Db, stretches: Stretch[]): Promise<StoredP
         as stretch(index int, id int, "from" date, "to" date)
       order by stretch.index`,
   );
+  const place = dayPlacer();
   return stretches.flatMap(({ series }, index) =>
-    (rows[index]?.prices ?? []).map(([day, cents, kind, quotedAt]) => ({
-      time: (day + 0.5) * DAY_MS,
-      day: dayFromNumber(day),
-      cents,
-      kind,
-      maturity: maturityOf(series),
-      quotedAt,
-    })),
+    (rows[index]?.prices ?? []).map(([days, cents, kind, quotedAt]) => {
+      const { time, day } = place(days);
+      return { time, day, cents, kind, maturity: maturityOf(series), quotedAt };
+    }),
   );
 }
 

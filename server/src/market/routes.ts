@@ -1,4 +1,3 @@
-import { cropTypes } from '@cropprice/core/crop-types';
 import { parisDay } from '@cropprice/core/dates';
 import { pageOf } from '@cropprice/core/fields';
 import { packHistory } from '@cropprice/core/market/history';
@@ -19,30 +18,29 @@ import { openMarketCache, remember } from './cache';
 import { catalogOf } from './catalog';
 import { readHistory } from './history';
 import { maturitiesIn } from './maturities';
+import { overviewReader } from './overview';
 import { listQuotes } from './quote-list';
 import { prepareReply, sendReady } from './ready-reply';
-import { cropPrices } from './reference';
 
 /** A busy session is thinned to this. Daily prices never are. */
 const MAX_SESSION_POINTS = 600;
 
 export async function marketRoutes(api: Api, context: Context): Promise<void> {
-  const { db, clock, settings } = context;
+  const { db, clock } = context;
+  const overview = overviewReader(context);
   await openMarketCache(context);
 
   api.get(
     '/market/overview',
     {
       config,
+      compress: false,
       schema: {
         summary: 'The latest price of every contract and place, for all crops',
         response: { 200: overviewSchema },
       },
     },
-    async () => ({
-      demo: settings.demo,
-      crops: await Promise.all(cropTypes.map((cropType) => cropPrices(db, context, cropType))),
-    }),
+    async (_, reply) => sendReady(reply, await overview()),
   );
 
   api.get(
