@@ -18,7 +18,7 @@ import { follows } from '../bids/tables';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { invalidField, invalidFields, Refusal } from '../http/refusal';
-import { type AlertRow, alerts } from './tables';
+import { type AlertRow, alerts, firings } from './tables';
 
 export const ownedAlerts = ownedThrough(alerts, alerts.userId);
 
@@ -41,17 +41,18 @@ const columnsOf = ({ threshold, ...fields }: AlertFields) => ({
 
 export async function readAlerts(db: Db, which: SQL): Promise<Alert[]> {
   const rows = await db
-    .select({ row: alerts, buyerName: buyers.name })
+    .select({ row: alerts, buyerName: buyers.name, firedAt: firings.firedAt })
     .from(alerts)
     .leftJoin(buyers, eq(buyers.id, alerts.buyerId))
+    .leftJoin(firings, eq(firings.alertId, alerts.id))
     .where(which)
     .orderBy(alerts.createdAt, alerts.id);
-  return rows.map(({ row, buyerName }) => ({
+  return rows.map(({ row, buyerName, firedAt }) => ({
     ...fieldsOf(row),
     id: row.id,
     userId: row.userId,
     buyerName,
-    lastFiredAt: row.lastFiredAt?.toISOString() ?? null,
+    lastFiredAt: firedAt?.toISOString() ?? null,
   }));
 }
 

@@ -6,7 +6,7 @@ import { costOfSite, countsFor, farmerNetCents } from '../bids/viewer';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { tellAlertsChanged } from './alerts';
-import { fireAlerts, lockingAlerts } from './fire';
+import { fireAlerts, keepingAlerts } from './fire';
 import { alerts } from './tables';
 
 /** Following a buyer adds its alert. Unfollowing removes every alert that names it. */
@@ -52,7 +52,7 @@ export function fireBidAlerts(
         jsonb_build_object(
           'type', alerts.type, 'cropType', best.crop_type, 'cropId', (${cropToOpen}),
           'bidId', best.id, 'buyerName', buyers.name, 'site', best.site,
-          'deliveryMonth', best.delivery_month, 'netPriceEurT', best.net / 100::float8,
+          'deliveryMonth', best.delivery_month, 'netPriceEurT', best.net * 0.01,
           'bidCount', best.bid_count) as news
       from follows
       join buyers on buyers.id = follows.buyer_id
@@ -63,9 +63,8 @@ export function fireBidAlerts(
         from crops where farmer_id = alerts.user_id
       ) grown,
       lateral (${bestForAlert}) best
-      where follows.buyer_id = ${buyerId} and ${isArmed}
-      ${lockingAlerts}`,
+      where follows.buyer_id = ${buyerId} and ${isArmed} ${keepingAlerts}`,
     fresh: sql`
-      select distinct on (user_id) * from due order by user_id, is_grown_grade desc, net desc`,
+      select distinct on (user_id) * from fired order by user_id, is_grown_grade desc, net desc`,
   }));
 }

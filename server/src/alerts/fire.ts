@@ -5,21 +5,21 @@ import type { Db } from '../db/database';
 import { notifyFrom } from '../notifications/notify';
 
 interface Rule {
-  /**
-   * Selects `id`, `user_id`, `news` and `buyer_id` for each alert that fires. It must lock those
-   * rows of `alerts`: a process that had to wait then tests `isArmed` again, so none fires twice.
-   */
+  /** Selects `id`, `user_id`, `news` and `buyer_id`, once for each of the `alerts` that is due. */
   due: SQL;
-  /** Picks what to tell from `due`, where several alerts of one user would say the same. */
+  /** Picks what to tell from `fired`, where several alerts of one user would say the same. */
   fresh?: SQL;
   /** A write that goes with the telling, and may read `fresh`. */
   afterwards?: SQL;
 }
 
-/** Ends a `due` query. Locks taken in one order cannot deadlock. */
-export const lockingAlerts = sql`order by alerts.id for no key update of alerts`;
+/** Ends the select on `alerts`. Without it, one deleted meanwhile would fail the transaction. */
+export const keepingAlerts = sql`for key share of alerts`;
 
-/** Starts the cooldown of a rule's alerts and notifies their owners, in one statement. */
+/**
+ * Starts the cooldown of a rule's alerts and notifies their owners, in one statement. The upsert
+ * is the claim: of two processes that find an alert due, only one gets its row back.
+ */
 export async function fireAlerts(
   tx: Db,
   context: Context,
@@ -27,24 +27,21 @@ export async function fireAlerts(
   ruleFor: (isArmed: SQL) => Rule,
 ): Promise<void> {
   const now = context.clock();
-  const cooledSince = new Date(now.getTime() - COOLDOWN_MS).toISOString();
-  const {
-    due,
-    fresh = sql`select * from due`,
-    afterwards,
-  } = ruleFor(
-    sql`(alerts.type = ${type} and alerts.enabled
-      and (alerts.last_fired_at is null or alerts.last_fired_at <= ${cooledSince}))`,
-  );
+  const isCooling = sql`firings.fired_at > ${new Date(now.getTime() - COOLDOWN_MS).toISOString()}`;
+  const rule = ruleFor(sql`(alerts.type = ${type} and alerts.enabled
+    and not exists (select from firings where alert_id = alerts.id and ${isCooling} offset 0))`);
+  // A full join is never a nested loop, which a low estimate would make quadratic.
   await notifyFrom(
     tx,
     context,
-    sql`due as (${due}),
-      stamped as (
-        update alerts set last_fired_at = ${now.toISOString()}
-        where id = any(array(select id from due))
+    sql`due as (${rule.due}),
+      claimed as (
+        insert into firings select id, ${now.toISOString()} from due order by id
+        on conflict (alert_id) do update set fired_at = excluded.fired_at where not ${isCooling}
+        returning alert_id as id, true as won
       ),
-      fresh as (${fresh})
-      ${afterwards && sql`, afterwards as (${afterwards})`}`,
+      fired as (select * from (select * from due full join claimed using (id) offset 0) met where won),
+      fresh as (${rule.fresh ?? sql`select * from fired`})
+      ${rule.afterwards && sql`, afterwards as (${rule.afterwards})`}`,
   );
 }

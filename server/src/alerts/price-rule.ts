@@ -10,7 +10,7 @@ import type { Db } from '../db/database';
 import type { MarketAnnouncements } from '../market/announcements';
 import { cropPrices } from '../market/reference';
 import { recordsOf } from '../notifications/notify';
-import { fireAlerts } from './fire';
+import { fireAlerts, keepingAlerts } from './fire';
 
 type Quote = MarketAnnouncements['quotesArrived']['quotes'][number];
 
@@ -59,7 +59,7 @@ export async function firePriceAlerts(tx: Db, context: Context, quotes: Quote[])
     await fireAlerts(tx, context, type, (isArmed) => ({
       due: sql`
         select hit.id, hit.user_id, null::uuid as buyer_id, watch.news || jsonb_build_object(
-          'type', ${type}::text, 'thresholdEurT', hit.threshold_cents / 100::float8) as news
+          'type', ${type}::text, 'thresholdEurT', hit.threshold_cents * 0.01) as news
         from ${recordsOf(watches)}
           as watch(crop_type text, maturity text, area text[], cents int, news jsonb),
         lateral (
@@ -69,7 +69,7 @@ export async function firePriceAlerts(tx: Db, context: Context, quotes: Quote[])
             and (watch.area is null or (
               select coalesce(region, '') from profiles where id = alerts.user_id
             ) = any(watch.area))
-          for no key update
+          ${keepingAlerts}
         ) hit`,
     }));
   }

@@ -16,8 +16,6 @@ export const alerts = pgTable(
     buyerId: uuid().references(() => buyers.id, { onDelete: 'cascade' }),
     thresholdCents: integer(),
     enabled: boolean().notNull().default(true),
-    /** The cooldown runs from here. Nothing that the user can do resets it. */
-    lastFiredAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -30,3 +28,14 @@ export const alerts = pgTable(
   ],
 );
 export type AlertRow = typeof alerts.$inferSelect;
+
+/**
+ * When each alert last fired, which starts its cooldown. As a column of `alerts`, every firing
+ * would write to all the indexes of that large table.
+ */
+export const firings = pgTable('firings', {
+  alertId: uuid()
+    .primaryKey()
+    .references(() => alerts.id, { onDelete: 'cascade' }),
+  firedAt: instant().notNull(),
+});

@@ -60,7 +60,7 @@ export async function triggerOnBids(tx: Db, context: Context, scope: SQL): Promi
     tx,
     context,
     sql`select crop_id, net_cents as cents, jsonb_build_object(
-        'source', 'bid', 'name', buyer_name, 'priceEurT', net_cents / 100::float8) as price
+        'source', 'bid', 'name', buyer_name, 'priceEurT', net_cents * 0.01) as price
       from (${await bestBidsQuery(tx, context, awaitingAPrice)}) best`,
   );
 }
