@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@cropprice/core/dates';
+import { DAY_MS, HOUR_MS } from '@cropprice/core/dates';
 import { and, eq, inArray, not } from 'drizzle-orm';
 import { announceBuyerChange } from '../accounts/profiles';
 import { buyers } from '../accounts/tables';
@@ -7,6 +7,7 @@ import type { Feature } from '../feature';
 import { bidRoutes } from './bid-routes';
 import { openAt } from './bids';
 import { buyerRoutes } from './buyer-routes';
+import { seedBids } from './demo';
 import { bids } from './tables';
 import { writeBids } from './write';
 
@@ -33,5 +34,15 @@ export const bidsFeature: Feature = {
       await announceBuyerChange(tx, context);
     },
   },
-  jobs: [{ name: 'mark lapsed bids', everyMs: HOUR_MS / 4, run: markLapsedBids }],
+  jobs: [
+    { name: 'mark lapsed bids', everyMs: HOUR_MS / 4, run: markLapsedBids },
+    {
+      name: 'reprice the demo bids',
+      everyMs: DAY_MS,
+      run: seedBids,
+      waitsFirst: true,
+      demoOnly: true,
+    },
+  ],
+  seedDemo: seedBids,
 };
