@@ -1,3 +1,36 @@
 import type { ProblemCatalog } from './catalog';
 
-export const offerProblems = {} satisfies ProblemCatalog;
+export const offerProblems = {
+  exceeds_unsold_volume: { en: 'Exceeds unsold volume', fr: 'Dépasse le volume non vendu' },
+  bid_not_open: { en: 'This bid is no longer open', fr: 'Ce prix n’est plus proposé' },
+  bid_price_moved: {
+    en: 'The buyer has changed this bid. Check the new price, and confirm again',
+    fr: 'L’acheteur a modifié ce prix. Vérifiez le nouveau, puis confirmez',
+  },
+  bid_not_for_crop: {
+    en: 'This bid is for another crop, another grade or an earlier harvest',
+    fr: 'Ce prix vise une autre culture, une autre qualité ou une récolte antérieure',
+  },
+  offer_on_quote: {
+    en: 'A negotiated quote takes no offer. Record the sale instead',
+    fr: 'Un prix négocié ne reçoit pas d’offre. Enregistrez plutôt la vente',
+  },
+  period_outside_month: {
+    en: 'Must be within the bid’s delivery month',
+    fr: 'Doit être dans le mois de livraison du prix',
+  },
+  period_reversed: { en: 'Must not be before the first day', fr: 'Ne peut pas précéder le début' },
+  period_past: { en: 'This day has already passed', fr: 'Ce jour est déjà passé' },
+  offer_not_pending: {
+    en: 'This offer is no longer pending',
+    fr: 'Cette offre n’est plus en attente',
+  },
+  too_many_pending_offers: {
+    en: 'A crop has at most {{limit}} pending offers',
+    fr: 'Une culture compte au plus {{limit}} offres en attente',
+  },
+  crop_has_pending_offer: {
+    en: 'An offer for this crop is pending. Withdraw it, or wait for the answer',
+    fr: 'Une offre est en attente sur cette culture. Retirez-la, ou attendez la réponse',
+  },
+} satisfies ProblemCatalog;

@@ -1,0 +1,48 @@
+import { toEuros, toTonnes } from '@cropprice/core/amounts';
+import type { OfferStatus } from '@cropprice/core/offers/schemas';
+import { buyers } from '../accounts/tables';
+import { isAnyOf } from '../bids/bids';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { notifyUsers } from '../notifications/notify';
+import type { OfferRow } from './tables';
+
+const newsOf = {
+  pending: { type: 'offerReceived', to: ['buyer'] },
+  accepted: { type: 'offerAccepted', to: ['farmer'] },
+  rejected: { type: 'offerRejected', to: ['farmer'] },
+  withdrawn: { type: 'offerWithdrawn', to: ['buyer'] },
+  expired: { type: 'offerExpired', to: ['farmer', 'buyer'] },
+} as const satisfies Record<OfferStatus, unknown>;
+
+/** Refreshes both sides' apps, and gives the user behind each side of each offer. */
+export async function refreshParties(tx: Db, { live }: Context, changed: OfferRow[]) {
+  if (changed.length === 0) return [];
+  const buyerIds = changed.flatMap(({ buyerId }) => buyerId ?? []);
+  const desks = await tx.select().from(buyers).where(isAnyOf(buyers.id, buyerIds));
+  const profileOf = new Map<string | null, string>(desks.map((desk) => [desk.id, desk.profileId]));
+  const parties = changed.map((offer) => ({
+    offer,
+    farmer: offer.farmerId,
+    buyer: profileOf.get(offer.buyerId),
+  }));
+  const userIds = parties.flatMap(({ farmer, buyer }) => [farmer ?? [], buyer ?? []].flat());
+  await live.send(tx, { userIds }, { topic: 'offers' });
+  return parties;
+}
+
+/** Notifies whoever did not bring the offer to its new status. */
+export async function tellParties(tx: Db, context: Context, changed: OfferRow[]): Promise<void> {
+  const messages = (await refreshParties(tx, context, changed)).flatMap(({ offer, ...users }) => {
+    const { type, to } = newsOf[offer.status];
+    const news = {
+      type,
+      offerId: offer.id,
+      cropType: offer.cropType,
+      tonnes: toTonnes(offer.kilograms),
+      priceEurT: toEuros(offer.priceCents),
+    };
+    return to.flatMap((side) => users[side] ?? []).map((userId) => ({ userId, news }));
+  });
+  await notifyUsers(tx, context, messages);
+}
