@@ -1,8 +1,9 @@
 // What the `cropprice prices` commands and the server say to each other.
 import * as z from 'zod';
 import { nameField, requiredTextField } from '../fields';
+import { marketField } from '../market/schemas';
 import { problem } from '../problems/index';
-import { marketField, seriesSchema, storeReportSchema } from './schemas';
+import { seriesSchema, storeReportSchema } from './schemas';
 
 export const MAX_FILE_MEGABYTES = 100;
 /** Of held prices and of past imports. */

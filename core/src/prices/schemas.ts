@@ -10,15 +10,14 @@ import {
   priceField,
   requiredOr,
 } from '../fields';
-import { markets, quoteKinds } from '../market/series';
+import { marketField } from '../market/schemas';
+import { quoteKinds } from '../market/series';
 import { problem } from '../problems/index';
 import { priceGrades } from './series';
 
 export const MAX_QUOTES_PER_REQUEST = 20_000;
 /** A report counts every held price, and lists this many. */
 export const MAX_LISTED_SPIKES = 100;
-
-export const marketField = z.enum(markets, requiredOr('quote_market_unknown'));
 
 export const quoteInput = z
   .object({

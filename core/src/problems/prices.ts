@@ -1,10 +1,6 @@
 import type { ProblemCatalog } from './catalog';
 
 export const priceProblems = {
-  quote_market_unknown: {
-    en: 'Must be futures or physical',
-    fr: 'Marché attendu : futures ou physical',
-  },
   quote_kind_unknown: {
     en: 'Must be trade or settlement',
     fr: 'Type attendu : trade ou settlement',
@@ -41,6 +37,10 @@ export const priceProblems = {
   date_month_first: {
     en: 'This date puts the month first. Add --date-format MM/DD/YYYY',
     fr: 'Cette date commence par le mois. Ajoutez --date-format MM/DD/YYYY',
+  },
+  date_order_unclear: {
+    en: 'These dates may put the day or the month first. Add --date-format DD/MM/YYYY or MM/DD/YYYY',
+    fr: 'Jour ou mois en premier ? Ajoutez --date-format DD/MM/YYYY ou MM/DD/YYYY',
   },
   date_column_missing: {
     en: 'No header with a date column was found at the top of the file. Name it with --date-column',

@@ -49,6 +49,7 @@ export interface PriceColumn {
 
 export interface Layout {
   columns: Record<Field, number[]>;
+  datePosition: number;
   priceColumns: PriceColumn[];
   isLong: boolean;
   /** The prices are called settlements or closes, so a time beside them does not make trades. */
@@ -130,14 +131,14 @@ export function findLayout({ header, sample: [second] }: Table, options: ImportO
   const { settlement, price, ...describing } = columns;
   const [longPrice] = [...settlement, ...price];
   const used = Object.values(describing).flat();
+  const [datePosition = 0] = columns.date;
   const isLong = longPrice !== undefined;
   const candidates = isLong
     ? [{ position: longPrice, label: describe(header.cells[longPrice] ?? '') ?? {} }]
     : widePriceColumns(header, used, options);
 
   const isUnits = candidates.every(({ position }) => !/^\W*\d/.test(second?.cells[position] ?? ''));
-  const units =
-    isUnits && !/\d/.test(second?.cells[columns.date[0] ?? 0] ?? '') ? second : undefined;
+  const units = isUnits && !/\d/.test(second?.cells[datePosition] ?? '') ? second : undefined;
   const priceColumns = candidates.filter(({ position }) => {
     const unit = `${header.cells[position]} ${units?.cells[position] ?? ''}`;
     if (!OTHER_UNIT.test(unit)) return true;
@@ -151,6 +152,7 @@ export function findLayout({ header, sample: [second] }: Table, options: ImportO
   const read = [...used, ...priceColumns.map(({ position }) => position)];
   return {
     columns,
+    datePosition,
     priceColumns,
     isLong,
     holdsSettlements: settlement.length > 0,

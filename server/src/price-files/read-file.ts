@@ -18,6 +18,7 @@ import { columnProducts, rowLabels } from './products';
 export const MAX_PRICES_PER_FILE = 3_000_000;
 const MAX_IN_MEMORY_MEGABYTES = 40;
 const MAX_REASONS = 30;
+const TOTALS = /^(?:total|moyenne|average|mean|min|max)/i;
 
 function openPriceTable(source: TableSource, options: ImportOptions): Promise<Table> {
   return openTable(source, {
@@ -61,10 +62,11 @@ export async function readPriceFile(source: TableSource, options: ImportOptions,
   requireDistinct(header, layout, now.getUTCFullYear());
 
   const labelOf = rowLabels(header, layout, options);
-  const dateOf = rowDates(header, layout, options);
+  const dateOf = rowDates(table, layout, options);
   const isInFuture = futureTest(now);
   const centsAt = centsReader(table, layout);
   const columns = layout.priceColumns.map(({ position, label }) => ({
+    position,
     centsOf: centsAt(position),
     productOf: columnProducts(label, given),
   }));
@@ -78,7 +80,13 @@ export async function readPriceFile(source: TableSource, options: ImportOptions,
   }
 
   function addQuotes(quotes: NewQuote[], row: Row): void {
-    const { line } = row;
+    const { line, cells } = row;
+    // Notes under the table end here, whatever their other cells hold.
+    if (layout.isLong && !columns.some(({ position }) => cells[position]))
+      return leaveOut('no price', row);
+    if (!/\d/.test(cells[layout.datePosition] ?? '') && cells.some((cell) => TOTALS.test(cell))) {
+      return leaveOut('a row of totals', row);
+    }
     const label = labelOf(row);
     if (label.leftOut) return leaveOut(label.leftOut, row);
     for (const { centsOf, productOf } of columns) {
@@ -90,11 +98,10 @@ export async function readPriceFile(source: TableSource, options: ImportOptions,
         continue;
       }
       const date = dateOf(row);
-      if (!date) return leaveOut('a row of totals', row);
       const product = productOf(label, date.year, line);
       const moment = date.on(product.market);
       if (isInFuture(product.market, moment)) {
-        throw new TableError('quote_in_future', placeOf(header, row, layout.columns.date[0] ?? 0));
+        throw new TableError('quote_in_future', placeOf(header, row, layout.datePosition));
       }
       quotes.push({ product, moment, priceCents, line });
     }
