@@ -1,0 +1,72 @@
+import { APP_SCHEME, type Profile } from '@cropprice/core/accounts/schemas';
+import {
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { agentFlow } from './agent-flow';
+import { buyerFlow } from './buyer-flow';
+import { farmerFlow } from './farmer-flow';
+import type { Flow } from './role-app';
+import { type AnyRoutes, pathsOf, stackOf } from './routes';
+import { useSessionUpkeep } from './useSessionUpkeep';
+import { LanguageScreen } from '@/screens/sign-in/LanguageScreen';
+import { RoleScreen } from '@/screens/sign-in/RoleScreen';
+import { signInRoutes } from '@/screens/sign-in/routes';
+import { DeletionPendingScreen } from '@/screens/support/DeletionPendingScreen';
+import { useAppSelector } from '@/store/store';
+import { colors } from '@/ui/theme';
+
+const plainFlow = (initialRouteName: string, routes: AnyRoutes): Flow => ({
+  Navigator: stackOf(routes),
+  links: { initialRouteName, screens: pathsOf(routes) },
+});
+
+const flows = {
+  signIn: plainFlow('SignIn', signInRoutes),
+  role: plainFlow('Role', { Role: { path: '', screen: RoleScreen } }),
+  leaving: plainFlow('Leaving', { Leaving: { path: '', screen: DeletionPendingScreen } }),
+  farmer: farmerFlow,
+  buyer: buyerFlow,
+  agent: agentFlow,
+};
+
+function flowName(profile: Profile | null): keyof typeof flows {
+  if (!profile) return 'signIn';
+  return profile.deletionRequestedAt ? 'leaving' : (profile.role ?? 'role');
+}
+
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+const onboardingState = { routes: [{ name: 'Home' }, { name: 'Onboarding' }] };
+
+export function Root() {
+  const { t } = useTranslation();
+  const { profile, justJoined } = useAppSelector((state) => state.session);
+  const language = useAppSelector((state) => state.preferences.language);
+  useSessionUpkeep(profile);
+  if (!language) return <LanguageScreen />;
+
+  const name = flowName(profile);
+  const { Navigator, links } = flows[name];
+  const linking = {
+    prefixes: [`${APP_SCHEME}://`],
+    config: links,
+    // On a phone, the only link before sign-in is the social return, which its caller handles.
+    enabled: Platform.OS === 'web' || name !== 'signIn',
+  } as LinkingOptions<ParamListBase>;
+
+  return (
+    <NavigationContainer
+      key={`${name} ${profile?.id}`}
+      theme={theme}
+      linking={linking}
+      initialState={name === 'farmer' && justJoined ? onboardingState : undefined}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
+      <Navigator />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,52 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { type ComponentType, Suspense } from 'react';
+import { CardsPlaceholder } from '@/ui/placeholders/CardsPlaceholder';
+import { Screen } from '@/ui/Screen';
+import { colors } from '@/ui/theme';
+
+/** A feature's screens by name. Each takes its route's params, which are text, as its props. */
+export type Routes<Params> = {
+  [Name in keyof Params]: {
+    path: string;
+    screen: ComponentType<Params[Name] extends undefined ? object : NonNullable<Params[Name]>>;
+  };
+};
+
+export type AnyRoutes = Record<string, { path: string; screen: unknown }>;
+
+export const pathsOf = (routes: AnyRoutes) =>
+  Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path]));
+
+/** Each route as the props of a navigator's `Screen`. */
+export const screensOf = (routes: AnyRoutes) =>
+  Object.entries(routes).map(([name, route]) => {
+    const Content = route.screen as ComponentType<object>;
+    const loading = (
+      <Screen>
+        <CardsPlaceholder />
+      </Screen>
+    );
+    const component = ({ route: { params } }: { route: { params?: object } }) => (
+      <Suspense fallback={loading}>
+        <Content {...params} />
+      </Suspense>
+    );
+    return { name, component };
+  });
+
+const Stack = createStackNavigator();
+
+export function stackOf(routes: AnyRoutes): ComponentType {
+  const screens = screensOf(routes);
+  // Without the flex, a screen on the web grows past the window and never scrolls.
+  const cardStyle = { flex: 1, backgroundColor: colors.page };
+  return function RouteStack() {
+    return (
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle }}>
+        {screens.map((screen) => (
+          <Stack.Screen key={screen.name} {...screen} />
+        ))}
+      </Stack.Navigator>
+    );
+  };
+}

@@ -1,0 +1,3 @@
+export function BidsScreen() {
+  return null;
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { useCrops, useFarm } from '../farm/queries';
+import { MarketStrip } from '../market/MarketStrip';
+import { OrphanNotice } from '../sales/OrphanNotice';
+import { CropCards } from './CropCards';
+import { useFarmerNavigation } from '@/app/navigation';
+import { queryClient } from '@/services/query-client';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { HomeHeader } from '@/ui/HomeHeader';
+import { AddButton, IconButton } from '@/ui/IconButton';
+import { OfflineBanner } from '@/ui/OfflineBanner';
+import { QueryView } from '@/ui/QueryView';
+import { Screen, ScrollBody } from '@/ui/Screen';
+import { useRefresh } from '@/ui/useRefresh';
+
+export function DashboardScreen() {
+  const { t } = useTranslation(['farm', 'account']);
+  const navigation = useFarmerNavigation();
+  const farm = useFarm().data;
+  const crops = useCrops();
+  const refresh = useRefresh(() => queryClient.invalidateQueries());
+
+  const noCrop = (
+    <EmptyState picture="farm" message={t('dashboard.empty')}>
+      <Button
+        icon="plus"
+        label={t('dashboard.firstCrop')}
+        onPress={() => navigation.navigate('Onboarding')}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <Screen>
+      <HomeHeader subtitle={farm?.name}>
+        {refresh.button}
+        <IconButton
+          icon="send"
+          label={t('account:profile.offers')}
+          onPress={() => navigation.navigate('Offers')}
+        />
+      </HomeHeader>
+      <OfflineBanner pricesAt={crops.dataUpdatedAt} />
+      <ScrollBody refreshControl={refresh.control} contentContainerClassName="grow gap-3">
+        <MarketStrip />
+        <OrphanNotice />
+        <QueryView query={crops}>
+          {(list) => (list.length > 0 ? <CropCards crops={list} /> : noCrop)}
+        </QueryView>
+      </ScrollBody>
+      {!!crops.data?.length && (
+        <AddButton label={t('crop.add')} onPress={() => navigation.navigate('NewCrop')} />
+      )}
+    </Screen>
+  );
+}

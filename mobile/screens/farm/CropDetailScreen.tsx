@@ -1,0 +1,58 @@
+import type { Crop } from '@cropprice/core/farm/schemas';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BidsTab } from '../bids/BidsTab';
+import { MarketTab } from '../market/MarketTab';
+import { NotesTab } from '../notes/NotesTab';
+import { SalesTab } from '../sales/SalesTab';
+import { StrategyTab } from '../strategy/StrategyTab';
+import { CropActions } from './CropActions';
+import { WithCrop } from './WithCrop';
+import { useFarmerNavigation } from '@/app/navigation';
+import { useFormat } from '@/i18n/format';
+import { useCropName } from '@/i18n/useCropName';
+import { Header } from '@/ui/Header';
+import { Screen } from '@/ui/Screen';
+import { Tabs } from '@/ui/Tabs';
+
+const contents = {
+  bids: BidsTab,
+  market: MarketTab,
+  strategy: StrategyTab,
+  sales: SalesTab,
+  notes: NotesTab,
+};
+export type CropTab = keyof typeof contents;
+const cropTabs = Object.keys(contents) as CropTab[];
+
+function CropDetail({ crop, tab }: { crop: Crop; tab: CropTab }) {
+  const { t } = useTranslation('farm');
+  const navigation = useFarmerNavigation();
+  const format = useFormat();
+  const cropName = useCropName();
+  const Content = contents[tab];
+
+  return (
+    <Screen>
+      <Header
+        title={cropName(crop)}
+        subtitle={`${crop.campaign} · ${format.tonnes(crop.expectedTonnes)}`}
+        action={<CropActions crop={crop} />}
+      />
+      <Tabs
+        tabs={cropTabs.map((value) => ({ value, label: t(`tab.${value}`) }))}
+        value={tab}
+        onChange={(picked) => navigation.setParams({ tab: picked })}
+      />
+      <View className="flex-1">
+        <Content key={crop.id} crop={crop} />
+      </View>
+    </Screen>
+  );
+}
+
+export function CropDetailScreen({ cropId, tab }: { cropId: string; tab?: CropTab }) {
+  // A link can name any tab.
+  const known = cropTabs.find((name) => name === tab) ?? 'bids';
+  return <WithCrop cropId={cropId}>{(crop) => <CropDetail crop={crop} tab={known} />}</WithCrop>;
+}

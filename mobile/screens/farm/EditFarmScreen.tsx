@@ -1,0 +1,30 @@
+import type { Farm } from '@cropprice/core/farm/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FarmFields, farmFormSchema, farmValues } from './farm-form';
+import { saveFarm, useFarm } from './queries';
+import { useLanguage } from '@/i18n/i18n';
+import { useProfile } from '@/store/store';
+import { FormScreen } from '@/ui/form/FormScreen';
+import { LoadedScreen } from '@/ui/LoadedScreen';
+
+function FarmForm({ farm }: { farm: Farm | null }) {
+  const { t } = useTranslation('farm');
+  const language = useLanguage();
+  const form = useForm({
+    resolver: zodResolver(farmFormSchema(language)),
+    defaultValues: farmValues(farm, useProfile(), language),
+  });
+  return (
+    <FormScreen title={t('editFarm')} form={form} save={saveFarm} needsConnection>
+      <FormProvider {...form}>
+        <FarmFields />
+      </FormProvider>
+    </FormScreen>
+  );
+}
+
+export function EditFarmScreen() {
+  return <LoadedScreen query={useFarm()}>{(farm) => <FarmForm farm={farm} />}</LoadedScreen>;
+}

@@ -1,0 +1,54 @@
+import type { Farm } from '@cropprice/core/farm/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { CropFields, cropFormSchema, cropValues } from './crop-form';
+import { FarmFields, farmFormSchema, farmValues } from './farm-form';
+import { addCrop, saveFarm, useFarm } from './queries';
+import { useFarmerNavigation } from '@/app/navigation';
+import { useLanguage } from '@/i18n/i18n';
+import { useProfile } from '@/store/store';
+import { Button } from '@/ui/Button';
+import { FormScreen } from '@/ui/form/FormScreen';
+import { LoadedScreen } from '@/ui/LoadedScreen';
+import { SectionCaption } from '@/ui/Section';
+
+function OnboardingForm({ farm }: { farm: Farm | null }) {
+  const { t } = useTranslation('farm');
+  const navigation = useFarmerNavigation();
+  const language = useLanguage();
+  const form = useForm({
+    resolver: zodResolver(farmFormSchema(language).extend(cropFormSchema(language).shape)),
+    defaultValues: {
+      ...farmValues(farm, useProfile(), language),
+      ...cropValues(undefined, language),
+    },
+  });
+
+  return (
+    <FormScreen
+      title={t('onboarding.title')}
+      back={false}
+      action={
+        <Button look="link" label={t('onboarding.skip')} onPress={() => navigation.goBack()} />
+      }
+      form={form}
+      save={async ({ name, region, currency, storageTonnes, ...crop }) => {
+        await saveFarm({ name, region, currency, storageTonnes });
+        await addCrop(crop);
+      }}
+      saveLabel={t('onboarding.finish')}
+      needsConnection
+    >
+      <FormProvider {...form}>
+        <FarmFields />
+        <SectionCaption title={t('onboarding.firstCrop')} />
+        <CropFields />
+      </FormProvider>
+    </FormScreen>
+  );
+}
+
+export function OnboardingScreen() {
+  return <LoadedScreen query={useFarm()}>{(farm) => <OnboardingForm farm={farm} />}</LoadedScreen>;
+}

@@ -1,0 +1,3 @@
+export function MarketScreen() {
+  return null;
+}

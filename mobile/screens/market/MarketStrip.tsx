@@ -1,0 +1,3 @@
+export function MarketStrip() {
+  return null;
+}

@@ -1,0 +1,4 @@
+import type { Routes } from '@/app/routes';
+
+export type MarketParams = {};
+export const marketRoutes: Routes<MarketParams> = {};

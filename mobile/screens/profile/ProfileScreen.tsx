@@ -1,0 +1,98 @@
+import { languages } from '@cropprice/core/language';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SignOutRow } from './SignOutRow';
+import { useFarmerNavigation, useSharedNavigation } from '@/app/navigation';
+import { chooseLanguage, languageNames, useLanguage } from '@/i18n/i18n';
+import { useProfile } from '@/store/store';
+import { Chip } from '@/ui/Chip';
+import { Header } from '@/ui/Header';
+import { Avatar } from '@/ui/HomeHeader';
+import { MenuRow } from '@/ui/MenuRow';
+import { PickerSheet } from '@/ui/PickerSheet';
+import { Screen, ScrollBody } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+
+function FarmerRows() {
+  const { t } = useTranslation('account');
+  const navigation = useFarmerNavigation();
+  return (
+    <>
+      <MenuRow
+        icon="map-pin"
+        label={t('profile.farm')}
+        onPress={() => navigation.navigate('EditFarm')}
+      />
+      <MenuRow
+        icon="send"
+        label={t('profile.offers')}
+        onPress={() => navigation.navigate('Offers')}
+      />
+    </>
+  );
+}
+
+function LanguageRow() {
+  const { t } = useTranslation('account');
+  const language = useLanguage();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <MenuRow
+        icon="globe"
+        label={t('language')}
+        value={languageNames[language]}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <PickerSheet
+          title={t('language')}
+          options={languages.map((value) => ({ value, label: languageNames[value] }))}
+          value={language}
+          onPick={(picked) => void chooseLanguage(picked)}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ProfileScreen() {
+  const { t } = useTranslation('account');
+  const navigation = useSharedNavigation();
+  const { displayName, email, role, buyer } = useProfile();
+
+  return (
+    <Screen>
+      <Header title={t('profile.title')} />
+      <ScrollBody contentContainerClassName="px-6 pb-8">
+        <View className="flex-row items-center gap-4 border-b border-line py-4">
+          <Avatar name={displayName} />
+          <View className="flex-1 gap-0.5">
+            <Text variant="title">{buyer?.name ?? displayName}</Text>
+            <Text variant="small" color="muted">
+              {email}
+            </Text>
+            {buyer?.verified && (
+              <Chip tone="teal" icon="check-circle" label={t('profile.verified')} />
+            )}
+          </View>
+        </View>
+        <MenuRow
+          icon="user"
+          label={t('profile.edit')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+        {role === 'farmer' && <FarmerRows />}
+        <LanguageRow />
+        <MenuRow
+          icon="help-circle"
+          label={t('profile.help')}
+          onPress={() => navigation.navigate('Help')}
+        />
+        <SignOutRow />
+      </ScrollBody>
+    </Screen>
+  );
+}

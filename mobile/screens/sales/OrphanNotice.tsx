@@ -1,0 +1,3 @@
+export function OrphanNotice() {
+  return null;
+}

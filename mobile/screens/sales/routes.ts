@@ -1,0 +1,4 @@
+import type { Routes } from '@/app/routes';
+
+export type SaleParams = {};
+export const saleRoutes: Routes<SaleParams> = {};

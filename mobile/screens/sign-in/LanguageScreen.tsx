@@ -1,0 +1,25 @@
+import { languages } from '@cropprice/core/language';
+import { View } from 'react-native';
+import { Brand } from './Brand';
+import { chooseLanguage, languageNames } from '@/i18n/i18n';
+import { Button } from '@/ui/Button';
+import { Screen, ScrollBody } from '@/ui/Screen';
+
+export function LanguageScreen() {
+  return (
+    <Screen>
+      <ScrollBody contentContainerClassName="grow justify-center gap-10 p-6">
+        <Brand pictureWidth={260} />
+        <View className="w-full max-w-sm gap-3 self-center">
+          {languages.map((language) => (
+            <Button
+              key={language}
+              label={languageNames[language]}
+              onPress={() => chooseLanguage(language)}
+            />
+          ))}
+        </View>
+      </ScrollBody>
+    </Screen>
+  );
+}

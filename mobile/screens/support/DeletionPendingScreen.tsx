@@ -1,0 +1,3 @@
+export function DeletionPendingScreen() {
+  return null;
+}

@@ -1,0 +1,37 @@
+// Android gives AsyncStorage 6 MB in all and about 2 MB a key. A read that fails throws: it is
+// never taken for "nothing stored".
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+function storageUnder(prefix: string) {
+  const fullKeys = async (start: string) =>
+    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix + start));
+
+  return {
+    async read<Value>(key: string): Promise<Value | undefined> {
+      const text = await AsyncStorage.getItem(prefix + key);
+      return text === null ? undefined : (JSON.parse(text) as Value);
+    },
+    write: (key: string, value: unknown) =>
+      AsyncStorage.setItem(prefix + key, JSON.stringify(value)),
+    writeText: (key: string, text: string) => AsyncStorage.setItem(prefix + key, text),
+    /** The text of every key that starts so. */
+    async readTexts(start: string): Promise<[key: string, text: string][]> {
+      const pairs = await AsyncStorage.multiGet(await fullKeys(start));
+      return pairs.flatMap(([key, text]) =>
+        text === null ? [] : [[key.slice(prefix.length), text]],
+      );
+    },
+    remove: (key: string) => AsyncStorage.removeItem(prefix + key),
+    async removeAll(start = '') {
+      const keys = await fullKeys(start);
+      if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+    },
+  };
+}
+
+export type Storage = ReturnType<typeof storageUnder>;
+
+export const deviceStorage = storageUnder('device/');
+export const accountStorage = (accountId: string) => storageUnder(`account/${accountId}/`);
+/** Copies of server data, which can be dropped at any time. */
+export const cacheStorage = storageUnder('cache/');

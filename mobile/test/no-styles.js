@@ -1,0 +1,1 @@
+// Stands for the stylesheet, which only Metro compiles.

@@ -1,0 +1,85 @@
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, View } from 'react-native';
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+}
+
+let open: (Question & { answer: (confirmed: boolean) => void }) | undefined;
+const listeners = new Set<() => void>();
+
+function show(question: typeof open): void {
+  open = question;
+  listeners.forEach((listener) => listener());
+}
+
+function subscribe(listener: () => void) {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+/** Asks in the app's own dialog: the system's `Alert` does nothing on the web. */
+export function confirm(question: Question): Promise<boolean> {
+  open?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (confirmed: boolean) => {
+      show(undefined);
+      resolve(confirmed);
+    };
+    show({ ...question, answer });
+  });
+}
+
+export function DialogHost() {
+  const { t } = useTranslation();
+  const question = useSyncExternalStore(subscribe, () => open);
+  if (!question) return null;
+  const { title, message, confirmLabel, cancelLabel = t('cancel'), danger, answer } = question;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => answer(false)}
+    >
+      <View className="flex-1 items-center justify-center bg-scrim px-4 py-10">
+        <ScrollView
+          className="w-80 max-w-full grow-0 rounded-2xl bg-page"
+          contentContainerClassName="gap-3 p-5"
+        >
+          <Text role="heading" variant="title" className="text-center">
+            {title}
+          </Text>
+          {!!message && (
+            <Text variant="small" color="muted" className="text-center">
+              {message}
+            </Text>
+          )}
+          <View className="mt-2 flex-row flex-wrap-reverse gap-2">
+            <Button
+              look="secondary"
+              label={cancelLabel}
+              onPress={() => answer(false)}
+              className="grow"
+            />
+            <Button
+              look={danger ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={() => answer(true)}
+              className="grow"
+            />
+          </View>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}

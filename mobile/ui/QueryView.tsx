@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { CardsPlaceholder } from './placeholders/CardsPlaceholder';
+import { errorText } from '@/i18n/problems';
+import { useIsOnline } from '@/services/connection';
+
+interface Props<Data> {
+  query: { data: Data | undefined; error: unknown; isFetching: boolean; refetch: () => unknown };
+  placeholder?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows data whenever there is some, however old; otherwise loading, offline and failed differ. */
+export function QueryView<Data>({
+  query,
+  placeholder = <CardsPlaceholder />,
+  children,
+}: Props<Data>) {
+  const { t } = useTranslation();
+  const online = useIsOnline();
+
+  if (query.data !== undefined) return children(query.data);
+  if (!online)
+    return <EmptyState picture="offline" title={t('needsConnection')} message={t('notCached')} />;
+  if (!query.error || query.isFetching) return placeholder;
+  return (
+    <EmptyState picture="failed" title={t('loadFailed')} message={errorText(query.error)}>
+      <Button look="secondary" label={t('retry')} onPress={query.refetch} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Day } from '@cropprice/core/dates';
+import { Calendar, enGB, fr, registerTranslation } from 'react-native-paper-dates';
+import { dayAsLocalDate, localDateAsDay } from '@/i18n/format';
+import { useLanguage } from '@/i18n/i18n';
+
+registerTranslation('fr', fr);
+registerTranslation('en', enGB);
+
+interface Props {
+  value: Day | null;
+  onPick: (day: Day) => void;
+}
+
+export default function DayCalendar({ value, onPick }: Props) {
+  const thisYear = new Date().getFullYear();
+  return (
+    <Calendar
+      mode="single"
+      locale={useLanguage()}
+      startWeekOnMonday
+      startYear={thisYear - 10}
+      endYear={thisYear + 5}
+      date={value ? dayAsLocalDate(value) : undefined}
+      onChange={({ date }) => date && onPick(localDateAsDay(date))}
+    />
+  );
+}

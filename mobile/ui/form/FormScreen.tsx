@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { confirm } from '../Dialog';
+import { Header } from '../Header';
+import { Screen } from '../Screen';
+import { useSubmit } from './useSubmit';
+
+/** A scrolling body that keeps the focused field above the keyboard. */
+export function FormBody({ children }: PropsWithChildren) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={48}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      <View className="grow gap-4 px-6 pb-6 pt-2">{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+/** Asks before typed text is lost. Call the returned function to leave without being asked. */
+function useLeaveGuard(hasChanges: boolean): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const free = useRef(false);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (!hasChanges || free.current) return;
+        event.preventDefault();
+        void confirm({
+          title: t('discard.title'),
+          message: t('discard.message'),
+          confirmLabel: t('discard.confirm'),
+          cancelLabel: t('discard.stay'),
+        }).then((leave) => leave && navigation.dispatch(event.data.action));
+      }),
+    [hasChanges, navigation, t],
+  );
+  return () => void (free.current = true);
+}
+
+interface Props<Values extends FieldValues, Output, Saved> extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  /** Throws to show a failure; returns false to stay, as when a confirmation is declined. */
+  save: (values: Output) => Promise<Saved | false>;
+  /** By default the screen closes. */
+  onSaved?: (saved: Saved) => void;
+  saveLabel?: string;
+  needsConnection?: boolean;
+  back?: boolean;
+  action?: ReactNode;
+  /** Below the fields, such as a delete button. `close` leaves without asking. */
+  footer?: (close: () => void) => ReactNode;
+}
+
+export function FormScreen<Values extends FieldValues, Output, Saved>(
+  props: Props<Values, Output, Saved>,
+) {
+  const {
+    title,
+    subtitle,
+    back,
+    action,
+    form,
+    save,
+    onSaved,
+    saveLabel,
+    needsConnection,
+    footer,
+    children,
+  } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const stopAsking = useLeaveGuard(form.formState.isDirty);
+
+  function close() {
+    stopAsking();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const { submit, busy, summary } = useSubmit(form, async (values) => {
+    const saved = await save(values);
+    if (saved === false) return;
+    stopAsking();
+    (onSaved ?? close)(saved);
+  });
+
+  return (
+    <Screen>
+      <Header title={title} subtitle={subtitle} back={back} action={action} />
+      <FormBody>
+        {children}
+        {footer?.(close)}
+      </FormBody>
+      <View className="gap-2 border-t border-line px-6 py-3">
+        {!!summary && <Banner tone="red" message={summary} />}
+        <Button
+          label={saveLabel ?? t('save')}
+          busy={busy}
+          needsConnection={needsConnection}
+          onPress={submit}
+        />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import type { Ref } from 'react';
+import { type TextInput as NativeInput, StyleSheet, View } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+import { colors, FIELD_HEIGHT } from '../theme';
+
+export interface InputProps extends Omit<TextInputProps, 'label' | 'ref'> {
+  /** For screen readers: the visible label is `Field`'s. */
+  label: string;
+  icon?: IconName;
+  unit?: string;
+  ref?: Ref<NativeInput>;
+}
+
+/** The grey pill that takes typing. */
+export function Input({ label, icon, unit, error, multiline, ...props }: InputProps) {
+  return (
+    <View className="justify-center">
+      <TextInput
+        mode="outlined"
+        aria-label={label}
+        aria-invalid={error}
+        error={error}
+        multiline={multiline}
+        outlineColor={colors.field}
+        placeholderTextColor={colors.placeholder}
+        outlineStyle={multiline ? styles.box : styles.pill}
+        style={[styles.input, !multiline && styles.oneLine]}
+        contentStyle={[
+          styles.text,
+          multiline && styles.lines,
+          !!icon && styles.afterIcon,
+          !!unit && styles.beforeUnit,
+        ]}
+        {...props}
+      />
+      {icon && (
+        <View className="pointer-events-none absolute left-4">
+          <Icon name={icon} color="muted" />
+        </View>
+      )}
+      {!!unit && (
+        <View className="pointer-events-none absolute right-5">
+          <Text color="muted" maxFontSizeMultiplier={1.5}>
+            {unit}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { backgroundColor: colors.field },
+  oneLine: { height: FIELD_HEIGHT },
+  pill: { borderRadius: FIELD_HEIGHT / 2 },
+  box: { borderRadius: 16 },
+  text: { paddingLeft: 20, paddingRight: 20 },
+  lines: { minHeight: 120, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
+  afterIcon: { paddingLeft: 46 },
+  beforeUnit: { paddingRight: 52 },
+});
