@@ -1,0 +1,49 @@
+import type { Browser } from '@playwright/test';
+import { apiClient } from '../server/test/api-client';
+
+/** A new browser, in which `person` has already signed in and chosen a language. */
+export async function openApp(
+  browser: Browser,
+  url: string,
+  person,
+  { path = '/', language = 'en', ...options } = {},
+) {
+  const localStorage = language
+    ? [{ name: 'device/language', value: JSON.stringify(language) }]
+    : [];
+  if (person) {
+    const profile = await apiClient(() => url, person.token).get('/profile');
+    localStorage.push({ name: 'device/profile', value: JSON.stringify(profile) });
+  }
+  const context = await browser.newContext({
+    storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
+    ...options,
+  });
+  if (person) {
+    const cookie = {
+      value: person.refreshToken,
+      domain: new URL(url).hostname,
+      path: '/api/v1/auth',
+      httpOnly: true,
+    };
+    await context.addCookies([
+      { ...cookie, name: person.email.endsWith('@demo.example') ? 'demo_refresh' : 'refresh' },
+    ]);
+  }
+  const page = await context.newPage();
+  const faults: string[] = [];
+  page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
+  page.on('request', (request) => {
+    const { protocol, hostname } = new URL(request.url());
+    if (protocol.startsWith('http') && hostname !== '127.0.0.1')
+      faults.push(`Contacted ${hostname}`);
+  });
+  await page.goto(url + path);
+  return { page, faults };
+}
+
+export async function demoPerson(server, role: 'farmer' | 'buyer' | 'agent') {
+  const email = `${role}@demo.example`;
+  const { token, refreshToken } = await server.anonymous.post('/auth/demo', { email });
+  return { ...apiClient(() => server.url, token), email, refreshToken };
+}

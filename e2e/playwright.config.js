@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from '../scripts/run.js';
+
+export default defineConfig({
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: 'list',
+  use: {
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'America/Los_Angeles',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: ['--disable-quic', '--disable-gpu'] },
+  },
+  projects: [
+    { name: 'embedded' },
+    // The spec's twelve checks also run on PostgreSQL.
+    ...(process.env.TEST_DATABASE_URL
+      ? [
+          {
+            name: 'postgres',
+            grep: /acceptance check \d+/,
+            use: { postgresUrl: process.env.TEST_DATABASE_URL },
+          },
+        ]
+      : []),
+  ],
+});
