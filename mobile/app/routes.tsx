@@ -26,12 +26,12 @@ export const screensOf = (routes: AnyRoutes) =>
         <CardsPlaceholder />
       </Screen>
     );
-    const component = ({ route: { params } }: { route: { params?: object } }) => (
+    const RouteScreen = ({ route: { params } }: { route: { params?: object } }) => (
       <Suspense fallback={loading}>
         <Content {...params} />
       </Suspense>
     );
-    return { name, component };
+    return { name, component: RouteScreen };
   });
 
 const Stack = createStackNavigator();

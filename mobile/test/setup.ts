@@ -6,6 +6,8 @@ import { configure } from '@testing-library/react-native';
 globalThis.fetch = globalThis.nodeFetch;
 configure({ asyncUtilTimeout: 30_000 });
 
+// The stack navigator touches a deprecated module, which would print a warning in every file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
 jest.mock('@/config/server', () => ({ apiUrl: `${process.env.TEST_SERVER_URL}/api/v1` }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -35,7 +35,7 @@ export function DateField<Values extends FieldValues, Output>(props: FieldProps<
       />
       {open && (
         <Sheet title={props.label} onClose={() => setOpen(false)}>
-          <View className="h-[400px] shrink px-2">
+          <View className="h-[440px] shrink px-2">
             <Suspense>
               <DayCalendar value={day} onPick={pick} />
             </Suspense>

@@ -28,10 +28,8 @@ export function Input({ label, icon, unit, error, multiline, ...props }: InputPr
         outlineStyle={multiline ? styles.box : styles.pill}
         style={[styles.input, !multiline && styles.oneLine]}
         contentStyle={[
-          styles.text,
           multiline && styles.lines,
-          !!icon && styles.afterIcon,
-          !!unit && styles.beforeUnit,
+          { paddingLeft: icon ? 46 : 20, paddingRight: unit ? 52 : 20 },
         ]}
         {...props}
       />
@@ -56,8 +54,5 @@ const styles = StyleSheet.create({
   oneLine: { height: FIELD_HEIGHT },
   pill: { borderRadius: FIELD_HEIGHT / 2 },
   box: { borderRadius: 16 },
-  text: { paddingLeft: 20, paddingRight: 20 },
   lines: { minHeight: 120, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
-  afterIcon: { paddingLeft: 46 },
-  beforeUnit: { paddingRight: 52 },
 });
