@@ -1,6 +1,6 @@
 import type { Bid, ListedBid } from './schemas';
 
-type Ranked = Pick<Bid, 'netPriceEurT' | 'deliveryMonth' | 'createdAt' | 'id'>;
+export type Ranked = Pick<Bid, 'netPriceEurT' | 'deliveryMonth' | 'createdAt' | 'id'>;
 
 // By code unit, as PostgreSQL orders these values; a locale's rules could differ.
 const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);

@@ -142,25 +142,33 @@ export function quoteFaults(quote: NegotiatedQuote, now: Date): BidFault<string>
   return faults;
 }
 
-export function quoteAsBid(quote: NegotiatedQuote, farmerId: string, now: Date): ListedBid {
-  const { updatedAt, deleted, ...shared } = quote;
-  const createdAt = new Date(quote.createdAt).toISOString();
-  return {
-    ...shared,
-    ownerFarmerId: farmerId,
-    terms: 'depart',
-    netPriceEurT: netPriceEurT(quote.priceEurT, quote.transportDeductionEurT),
-    basePriceEurT: null,
-    incrementEurT: null,
-    previousPriceEurT: null,
-    pricedAt: updatedAt,
-    createdAt,
-    status: bidStatusAt(quote, now),
-    buyerRegion: null,
-    buyerVerified: false,
-    followed: false,
-    ownTransport: false,
-    publishedDeductionEurT: quote.transportDeductionEurT,
-    checkPrice: false,
-  };
-}
+export const quoteAsBid = (quote: NegotiatedQuote, farmerId: string, now: Date): ListedBid => ({
+  id: quote.id,
+  buyerId: quote.buyerId,
+  ownerFarmerId: farmerId,
+  cropType: quote.cropType,
+  campaign: quote.campaign,
+  grade: quote.grade,
+  deliveryMonth: quote.deliveryMonth,
+  site: quote.site,
+  terms: 'depart',
+  priceEurT: quote.priceEurT,
+  transportDeductionEurT: quote.transportDeductionEurT,
+  netPriceEurT: netPriceEurT(quote.priceEurT, quote.transportDeductionEurT),
+  basePriceEurT: null,
+  incrementEurT: null,
+  previousPriceEurT: null,
+  pricedAt: quote.updatedAt,
+  createdAt: quote.createdAt,
+  expiresAt: quote.expiresAt,
+  status: bidStatusAt(quote, now),
+  buyerName: quote.buyerName,
+  buyerRegion: null,
+  buyerVerified: false,
+  followed: false,
+  ownTransport: false,
+  publishedDeductionEurT: quote.transportDeductionEurT,
+  checkPrice: false,
+  date: quote.date,
+  tonnes: quote.tonnes,
+});

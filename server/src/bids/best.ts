@@ -21,9 +21,10 @@ export function bestBidFor(viewer: Viewer, moment: Moment, ceilingCents: Operand
   const where = isPlausibleFor(viewer.farmerId, ceilingCents);
   return sql`
     select id, net, buyer_name, negotiated from (
-      select ranked.*, ${buyers.name} as buyer_name, false as negotiated
+      select ranked.id, net, delivery_month, created_at, ${buyers.name} as buyer_name,
+        false as negotiated
       from (${rankedBids({ viewer, moment, where, limit: 1 })}) ranked
-      join ${bids} on ${bids.id} = ranked.id join ${buyers} on ${buyers.id} = ${bids.buyerId}
+      join ${buyers} on ${buyers.id} = ranked.buyer_id
       union all
       select ${quotes.id}, ${quotes.priceCents} - ${quotes.deductionCents},
         ${quotes.deliveryMonth}, ${quotes.createdAt}, ${quotes.buyerName}, true

@@ -13,12 +13,14 @@ import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { bestBidOfEachCrop } from './best';
 import { readBid } from './detail';
-import { listBids } from './list';
+import { createBidList, pageAsJson } from './list';
 import { addQuote } from './quotes';
 import { readScope } from './scope';
 import { summarize } from './summary';
 
 export function bidRoutes(api: Api, context: Context): void {
+  const listBids = createBidList(context);
+
   api.get(
     '/bids',
     {
@@ -28,8 +30,10 @@ export function bidRoutes(api: Api, context: Context): void {
         querystring: bidListQuery,
         response: { 200: pageOf(listedBidSchema) },
       },
+      // The types hold the reply to its schema, and a test does. Checking 50 rows again is slow.
+      serializerCompiler: () => pageAsJson,
     },
-    ({ caller, query }) => listBids(context, caller, query),
+    ({ caller, query }) => listBids(caller, query),
   );
 
   api.get(

@@ -1,3 +1,4 @@
+import { listedBidSchema } from '@cropprice/core/bids/schemas';
 import { DAY_MS, HOUR_MS } from '@cropprice/core/dates';
 import { afterEach, expect, test } from 'vitest';
 import { closeBids, newHarvest } from '../../test/bids';
@@ -53,6 +54,27 @@ test('a transport cost re-ranks the site, however spelt, for that farmer only', 
   await farmer.setCost(a, 'Voves', null);
   expect(await farmer.list()).toEqual(await neighbour.list());
   expect((await farmer.get('/transport-costs')).items).toEqual([]);
+});
+
+test('a page has exactly the documented fields', async () => {
+  const { a, farmer } = await twoBuyers();
+  await farmer.quote();
+  await farmer.setCost(a, 'Voves', 3);
+  const bids = await farmer.list();
+  expect(listedBidSchema.array().length(3).parse(bids)).toEqual(bids);
+});
+
+test('a list already read shows a new price, name or verified mark at once', async () => {
+  const { harvest, b, ofB, farmer } = await twoBuyers();
+  const top = async () => (await farmer.list())[0];
+  expect(await top()).toEqual(await top());
+
+  await harvest.publish(b, { id: ofB, priceEurT: 211 });
+  expect(await top()).toMatchObject({ priceEurT: 211, buyerName: 'B', buyerVerified: false });
+  await b.put('/profile', { role: 'buyer', displayName: 'B', buyer: { name: 'C', kind: 'coop' } });
+  expect((await top()).buyerName).toBe('C');
+  await server.operator.put('/operator/verified-buyers', { email: b.email });
+  expect((await top()).buyerVerified).toBe(true);
 });
 
 test('ties go to earlier delivery, then to the newer bid', async () => {

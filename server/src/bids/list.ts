@@ -1,14 +1,7 @@
-import { toCents } from '@cropprice/core/amounts';
-import { type FilterName, filterNames, matchesFilters } from '@cropprice/core/bids/filters';
+import { matchesFilters } from '@cropprice/core/bids/filters';
 import { isSameKind } from '@cropprice/core/bids/list';
 import { compareBids } from '@cropprice/core/bids/order';
-import {
-  type bidListQuery,
-  BIDS_PAGE_SIZE,
-  type ListedBid,
-  MAX_BIDS_PAGE_SIZE,
-} from '@cropprice/core/bids/schemas';
-import { departmentsOfRegion } from '@cropprice/core/departments';
+import type { bidListQuery, ListedBid } from '@cropprice/core/bids/schemas';
 import {
   idField,
   instantField,
@@ -16,19 +9,17 @@ import {
   monthField,
   type Page,
 } from '@cropprice/core/fields';
-import { and, type SQL, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
 import type { Caller } from '../access/callers';
-import { buyers } from '../accounts/tables';
 import type { Context } from '../context';
+import type { Db } from '../db/database';
 import { decodeCursor, toPage } from '../http/cursor';
-import { momentOf } from './bids';
-import { selectListed, toListedBid } from './listed';
-import { preparedOnce } from './prepared';
-import { rankedBids } from './ranking';
-import { momentPlaceholders, readScope } from './scope';
-import { bids } from './tables';
-import { isFollowedBy } from './viewer';
+import { personalise, toPublicBid } from './listed';
+import { type PageRequest, readOutline, readRows } from './page-statements';
+import { readScope } from './scope';
+
+const MAX_REMEMBERED_BIDS = 20_000;
 
 const cursorSchema = z.object({
   netPriceEurT: z.number().min(-MAX_PRICE_EUR_T).max(MAX_PRICE_EUR_T),
@@ -37,79 +28,58 @@ const cursorSchema = z.object({
   id: idField,
 });
 
-const slot = (name: string) => sql.placeholder(name);
-const farmerId = slot('farmerId');
-const viewer = {
-  farmerId,
-  cropType: slot('cropType'),
-  campaign: slot('campaign'),
-  grade: slot('grade'),
-};
-const position = {
-  netCents: slot('lastNet'),
-  deliveryMonth: slot('lastMonth'),
-  createdAt: slot('lastCreatedAt'),
-  id: slot('lastId'),
-};
-const conditions: Record<FilterName, SQL> = {
-  buyerId: sql`${bids.buyerId} = ${slot('buyerId')}`,
-  deliveryMonth: sql`${bids.deliveryMonth} = ${slot('deliveryMonth')}`,
-  followed: isFollowedBy(farmerId),
-  myRegion: sql`${bids.buyerId} in (select near.id from ${buyers} near
-    where near.region = any(string_to_array(${slot('departments')}, ',')))`,
-};
-
-interface Shape {
-  filters: FilterName[];
-  continued: boolean;
-  limit: number;
-}
-
-const pageOfBids = preparedOnce('page_of_bids', (db, { filters, continued, limit }: Shape) => {
-  const ranked = rankedBids({
-    viewer,
-    moment: momentPlaceholders,
-    limit,
-    where: and(...filters.map((name) => conditions[name])),
-    after: continued ? position : undefined,
-  });
-  return selectListed(
-    db,
-    farmerId,
-    sql`${bids.id} = any(array(select id from (${ranked}) ranked))`,
-  );
+const positionOf = ({ netPriceEurT, deliveryMonth, createdAt, id }: ListedBid) => ({
+  netPriceEurT,
+  deliveryMonth,
+  createdAt,
+  id,
 });
 
-export async function listBids(
-  context: Context,
-  caller: Caller,
-  query: z.output<typeof bidListQuery>,
-): Promise<Page<ListedBid>> {
-  const last = decodeCursor(query.cursor, cursorSchema);
-  const scope = await readScope(context, caller, query);
-  const rows = await pageOfBids(context.db, {
-    filters: filterNames.filter((name) => query[name]),
-    continued: last !== undefined,
-    // Two sizes serve every limit, which keeps the prepared statements few.
-    limit: (query.limit > BIDS_PAGE_SIZE ? MAX_BIDS_PAGE_SIZE : BIDS_PAGE_SIZE) + 1,
-  }).execute({
-    ...scope.viewer,
-    ...momentOf(scope.now),
-    buyerId: query.buyerId,
-    deliveryMonth: query.deliveryMonth,
-    departments: query.myRegion && departmentsOfRegion(caller.region ?? '').join(','),
-    lastNet: last && toCents(last.netPriceEurT),
-    lastMonth: last?.deliveryMonth,
-    lastCreatedAt: last?.createdAt,
-    lastId: last?.id,
+const jsonOfRemembered = new WeakMap<ListedBid, string>();
+
+export function pageAsJson({ items, nextCursor }: Page<ListedBid>): string {
+  const bids = items.map((bid) => jsonOfRemembered.get(bid) ?? JSON.stringify(bid));
+  return `{"items":[${bids.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+}
+
+/**
+ * Farmers see much the same bids at the top, and turning rows into records costs more than ranking
+ * them. So the database ranks on every request, and a bid's public part is reused for as long as
+ * the database gives the same version of it. Nothing private is kept, and nothing can be stale.
+ */
+export function createBidList(context: Context) {
+  const remembered = new LRUCache<string, { version: string; bid: ListedBid }>({
+    max: MAX_REMEMBERED_BIDS,
   });
 
-  const quotes = scope.quotes.filter(
-    (quote) =>
-      isSameKind(quote, scope.viewer) &&
-      matchesFilters(quote, query, caller.region) &&
-      (!last || compareBids(last, quote) < 0),
-  );
-  const merged = [...rows.map((row) => toListedBid(row, scope.ceiling, scope.now)), ...quotes];
-  return toPage(merged.sort(compareBids), query.limit, (bid) => cursorSchema.parse(bid));
+  async function readPublished(db: Db, page: PageRequest): Promise<ListedBid[]> {
+    const { ceiling, now } = page.scope;
+    const reused = (await readOutline(db, page)).map((row) => {
+      const known = remembered.get(row.id);
+      return known?.version === row.version ? personalise(known.bid, row, ceiling) : undefined;
+    });
+    if (reused.every((bid) => bid !== undefined)) return reused;
+
+    // All anew: a page pieced together from two moments could put its cursor past unread bids.
+    return (await readRows(db, page)).map((row) => {
+      const bid = toPublicBid(row, now);
+      remembered.set(bid.id, { version: row.version, bid });
+      jsonOfRemembered.set(bid, JSON.stringify(bid));
+      return personalise(bid, row, ceiling);
+    });
+  }
+
+  return async (caller: Caller, query: z.output<typeof bidListQuery>): Promise<Page<ListedBid>> => {
+    const { limit } = query;
+    const last = decodeCursor(query.cursor, cursorSchema);
+    const scope = await readScope(context, caller, query);
+    const published = await readPublished(context.db, { scope, filters: query, last, limit });
+    const quotes = scope.quotes.filter(
+      (quote) =>
+        isSameKind(quote, scope.viewer) &&
+        matchesFilters(quote, query, scope.department) &&
+        (!last || compareBids(last, quote) < 0),
+    );
+    return toPage([...published, ...quotes].sort(compareBids), limit, positionOf);
+  };
 }

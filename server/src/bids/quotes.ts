@@ -21,18 +21,25 @@ import { isOpen, type Moment } from './bids';
 import { announceOwnChange } from './own-change';
 import { negotiatedQuotes, type QuoteRow } from './tables';
 
-export function toQuote(row: QuoteRow): NegotiatedQuote {
-  const { farmerId, priceCents, deductionCents, kilograms, ...shared } = row;
-  return {
-    ...shared,
-    priceEurT: toEuros(priceCents),
-    transportDeductionEurT: toEuros(deductionCents),
-    tonnes: toTonnes(kilograms),
-    expiresAt: row.expiresAt.toISOString(),
-    createdAt: row.createdAt.toISOString(),
-    updatedAt: row.updatedAt.toISOString(),
-  };
-}
+export const toQuote = (row: QuoteRow): NegotiatedQuote => ({
+  id: row.id,
+  buyerName: row.buyerName,
+  buyerId: row.buyerId,
+  cropType: row.cropType,
+  campaign: row.campaign,
+  grade: row.grade,
+  priceEurT: toEuros(row.priceCents),
+  transportDeductionEurT: toEuros(row.deductionCents),
+  date: row.date,
+  tonnes: toTonnes(row.kilograms),
+  deliveryMonth: row.deliveryMonth,
+  site: row.site,
+  status: row.status,
+  expiresAt: row.expiresAt.toISOString(),
+  createdAt: row.createdAt.toISOString(),
+  updatedAt: row.updatedAt.toISOString(),
+  deleted: row.deleted,
+});
 
 function toRow(farmerId: string, quote: NegotiatedQuote): QuoteRow {
   const { priceEurT, transportDeductionEurT, tonnes, ...shared } = quote;

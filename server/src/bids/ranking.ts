@@ -17,6 +17,8 @@ export interface Ranking {
 
 /** The order of `compareBids`, on the columns that `rankedBids` gives. */
 export const RANK_ORDER = sql`order by net desc, delivery_month, created_at desc, id`;
+const COLUMNS = sql`${bids.id}, ${bids.buyerId}, ${bids}.xmin as bid_xmin, ${bids.deliveryMonth},
+  ${bids.createdAt}`;
 const TIES = sql`${bids.deliveryMonth}, ${bids.createdAt} desc, ${bids.id}`;
 
 function isAfter(amount: SQL, bound: SQL, { deliveryMonth, createdAt, id }: Position): SQL {
@@ -27,7 +29,8 @@ function isAfter(amount: SQL, bound: SQL, { deliveryMonth, createdAt, id }: Posi
 }
 
 /**
- * The first of a farmer's bids, as rows of `id`, `net`, `delivery_month` and `created_at`.
+ * The first of a farmer's bids, as rows of `id`, `buyer_id`, `bid_xmin`, `delivery_month`,
+ * `created_at`, `net` and `cost_cents`.
  *
  * Private transport costs give every farmer an order of their own, which no index holds. But the
  * bids that keep their published net are in order in one index, and those of each site with a cost
@@ -45,22 +48,22 @@ export function rankedBids({ viewer, moment, limit, where, after }: Ranking): SQ
 
   return sql`
     with published as (
-      select ${bids.id}, ${bids.netCents} as net, ${bids.deliveryMonth}, ${bids.createdAt}
+      select ${COLUMNS}, ${bids.netCents} as net, null::int as cost_cents
       from ${bids}
       where ${listed} ${afterNet} and (${bids.buyerId}, ${bids.siteKey}) not in (
         select cost.buyer_id, cost.site_key from ${transportCosts} cost
         where cost.farmer_id = ${farmerId})
       order by ${bids.netCents} desc, ${TIES} limit ${size}
-    )
+    ),
+    to_beat as materialized (select case when count(*) = ${size} then min(net) end as net from published)
     select * from published
     union all
-    select at_site.* from ${transportCosts} cost, lateral (
-      select ${bids.id}, ${bids.priceCents} - cost.cost_cents, ${bids.deliveryMonth}, ${bids.createdAt}
+    select at_site.* from to_beat, ${transportCosts} cost, lateral (
+      select ${COLUMNS}, ${bids.priceCents} - cost.cost_cents, cost.cost_cents
       from ${bids}
       where ${listed} ${afterPrice}
         and ${bids.buyerId} = cost.buyer_id and ${bids.siteKey} = cost.site_key
-        and ${bids.priceCents} >= coalesce(
-          cost.cost_cents + (select min(net) from published having count(*) = ${size}), 0)
+        and ${bids.priceCents} >= coalesce(to_beat.net + cost.cost_cents, 0)
       order by ${bids.priceCents} desc, ${TIES} limit ${size}
     ) at_site
     where cost.farmer_id = ${farmerId}

@@ -7,7 +7,7 @@ import type { Caller } from '../access/callers';
 import type { Context } from '../context';
 import { crops } from '../farm/tables';
 import { notFound } from '../http/refusal';
-import { momentOf } from './bids';
+import { type Moment, momentOf } from './bids';
 import { ceilingsFor } from './ceiling';
 import { preparedOnce } from './prepared';
 import { isOpenQuote, toQuote } from './quotes';
@@ -21,7 +21,9 @@ export const momentPlaceholders = {
 /** What a request for a crop's bids is about. */
 export interface Scope {
   viewer: CropKind & { farmerId: string };
+  department: string | null;
   now: Date;
+  moment: Moment;
   ceiling: Cents;
   /** The farmer's open quotes for the crop type, of every campaign and grade. */
   quotes: ListedBid[];
@@ -56,7 +58,8 @@ export async function readScope(
 ): Promise<Scope> {
   const { db } = context;
   const now = context.clock();
-  const values = { ...momentOf(now), cropId: query.cropId, farmerId };
+  const moment = momentOf(now);
+  const values = { ...moment, cropId: query.cropId, farmerId };
   const rows = await cropWithQuotes(db, null).execute(values);
   const [crop] = rows;
   if (!crop) throw notFound();
@@ -65,7 +68,9 @@ export async function readScope(
   const ceilingOf = await ceilingsFor(db, context, crop.cropType);
   return {
     viewer: { farmerId, cropType: crop.cropType, campaign, grade },
+    department: region,
     now,
+    moment,
     ceiling: ceilingOf(campaign, region),
     quotes: rows.flatMap(({ quote }) => (quote ? quoteAsBid(toQuote(quote), farmerId, now) : [])),
   };

@@ -7,12 +7,12 @@ import { buyers } from '../accounts/tables';
 import type { Context } from '../context';
 import { type Db, queryRows } from '../db/database';
 import { bestBidFor, type BestRow, readBest } from './best';
-import { eurosOrNull, momentOf } from './bids';
+import { eurosOrNull } from './bids';
 import type { Scope } from './scope';
 import { bids, follows, transportCosts } from './tables';
 import { costOfSite, countsFor, farmerNetCents, isOfKind, isPlausibleFor } from './viewer';
 
-async function buyersPresent(db: Db, { viewer, now, ceiling }: Scope) {
+async function buyersPresent(db: Db, { viewer, moment, ceiling }: Scope) {
   const { farmerId } = viewer;
   const groups = db
     .select({
@@ -24,7 +24,7 @@ async function buyersPresent(db: Db, { viewer, now, ceiling }: Scope) {
     })
     .from(bids)
     .leftJoin(transportCosts, costOfSite(farmerId))
-    .where(and(isOfKind(bids, viewer), countsFor(farmerId, momentOf(now))))
+    .where(and(isOfKind(bids, viewer), countsFor(farmerId, moment)))
     .groupBy(bids.buyerId, bids.deliveryMonth)
     .as('groups');
   const rows = await db
@@ -45,7 +45,10 @@ async function buyersPresent(db: Db, { viewer, now, ceiling }: Scope) {
   return [...present.values()].sort((a, b) => fold(a.name).localeCompare(fold(b.name)));
 }
 
-async function otherKinds(db: Db, { viewer, now, quotes }: Scope): Promise<BidSummary['others']> {
+async function otherKinds(
+  db: Db,
+  { viewer, moment, quotes }: Scope,
+): Promise<BidSummary['others']> {
   const others = await db
     .select({ campaign: bids.campaign, grade: bids.grade, count: count() })
     .from(bids)
@@ -53,7 +56,7 @@ async function otherKinds(db: Db, { viewer, now, quotes }: Scope): Promise<BidSu
       and(
         eq(bids.cropType, viewer.cropType),
         not(isOfKind(bids, viewer)),
-        countsFor(viewer.farmerId, momentOf(now)),
+        countsFor(viewer.farmerId, moment),
       ),
     )
     .groupBy(bids.campaign, bids.grade);
@@ -71,7 +74,7 @@ export async function summarize(context: Context, scope: Scope): Promise<BidSumm
   const [present, others, bestRows] = await Promise.all([
     buyersPresent(db, scope),
     otherKinds(db, scope),
-    queryRows<BestRow>(db, bestBidFor(viewer, momentOf(scope.now), scope.ceiling)),
+    queryRows<BestRow>(db, bestBidFor(viewer, scope.moment, scope.ceiling)),
   ]);
   const [best = null] = (await readBest(context, viewer.farmerId, bestRows)).values();
   const quotes = scope.quotes.filter((quote) => isSameKind(quote, viewer));

@@ -14,11 +14,16 @@ export const isOfKind = (table: typeof bids | typeof negotiatedQuotes, viewer: V
 
 // An array is read once and then tested on each row. As a join, the planner may prefer to hash
 // and sort every bid rather than walk the ranking index.
-const isMarked = (marks: typeof follows | typeof hiddenBuyers, farmerId: Operand): SQL =>
-  sql`${bids.buyerId} = any(array(
+const isMarked = (
+  marks: typeof follows | typeof hiddenBuyers,
+  farmerId: Operand,
+  buyerId: SQLWrapper = bids.buyerId,
+): SQL =>
+  sql`${buyerId} = any(array(
     select mark.buyer_id from ${marks} mark where mark.farmer_id = ${farmerId}))`;
 
-export const isFollowedBy = (farmerId: Operand): SQL => isMarked(follows, farmerId);
+export const isFollowedBy = (farmerId: Operand, buyerId?: SQLWrapper): SQL =>
+  isMarked(follows, farmerId, buyerId);
 
 /** The bid is open, and the farmer has not hidden its buyer. */
 export const countsFor = (farmerId: Operand, moment: Moment): SQL =>
