@@ -1,5 +1,29 @@
 import type { Crop } from '@cropprice/core/farm/schemas';
+import { hasContracts } from '@cropprice/core/market/contracts';
+import { useTranslation } from 'react-i18next';
+import { useMarketReference } from './queries';
+import { useSeriesName } from './useSeriesName';
+import { useFormat } from '@/i18n/format';
+import { Figure } from '@/ui/Figure';
 
-export function BestFuturesFigure(_: { crop: Crop }) {
-  return null;
+export function BestFuturesFigure({ crop }: { crop: Crop }) {
+  const { t } = useTranslation('market');
+  const format = useFormat();
+  const seriesName = useSeriesName();
+  const best = useMarketReference(crop)?.best;
+  const futures = best ? best.market === 'futures' : hasContracts(crop.cropType);
+  const notes = best && [
+    seriesName(best),
+    (best.stale || !futures) && format.shortDay(best.day),
+    best.otherHarvest && t('otherHarvest'),
+  ];
+
+  return (
+    <Figure
+      label={t(futures ? 'bestFutures' : 'physicalPrice')}
+      value={format.pricePerTonne(best?.priceEurT)}
+      note={notes?.filter(Boolean).join(' · ')}
+      color={best?.actionable ? 'ink' : 'muted'}
+    />
+  );
 }
