@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
+import { AboveKeyboard } from './phone-input';
 import { Text } from './Text';
 
 interface Props extends PropsWithChildren {
@@ -25,7 +25,7 @@ export function Sheet({ title, onClose, tall, children }: Props) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <AboveKeyboard>
         <View className="flex-1 justify-end bg-scrim" style={{ paddingTop: top + 40 }}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
           <View
@@ -41,7 +41,7 @@ export function Sheet({ title, onClose, tall, children }: Props) {
             {children}
           </View>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

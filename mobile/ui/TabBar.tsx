@@ -2,8 +2,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Icon, type IconName } from './Icon';
+import { useKeyboardIsOpen } from './phone-input';
 import { Text } from './Text';
 import { colors } from './theme';
 import { Touchable } from './Touchable';
@@ -76,7 +76,7 @@ export function TabBar({
   insets,
   items,
 }: BottomTabBarProps & { items: Record<string, TabItem> }) {
-  const keyboardIsOpen = useKeyboardState(({ isVisible }) => isVisible);
+  const keyboardIsOpen = useKeyboardIsOpen();
   if (keyboardIsOpen) return null;
 
   return (

@@ -3,24 +3,20 @@ import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { confirm } from '../Dialog';
 import { Header } from '../Header';
+import { FieldScrollView } from '../phone-input';
 import { Screen } from '../Screen';
 import { useSubmit } from './useSubmit';
 
 /** A scrolling body that keeps the focused field above the keyboard. */
 export function FormBody({ children }: PropsWithChildren) {
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={48}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ flexGrow: 1 }}
-    >
+    <FieldScrollView>
       <View className="grow gap-4 px-6 pb-6 pt-2">{children}</View>
-    </KeyboardAwareScrollView>
+    </FieldScrollView>
   );
 }
 
