@@ -1,0 +1,46 @@
+import fs from 'node:fs';
+import { sql } from 'drizzle-orm';
+import { expect, test, vi } from 'vitest';
+import { apiClient } from '../../test/api-client';
+import { runCommand } from '../../test/server-process';
+import { onPostgres, useTestServer } from '../../test/test-server';
+
+const server = useTestServer();
+const wheat = { cropType: 'wheat', campaign: '2026/27', expectedTonnes: 100 };
+
+test.skipIf(onPostgres())('a commit reaches the disk before it is acknowledged', async () => {
+  const farmer = await server.farmer();
+  const fsync = vi.spyOn(fs, 'fsyncSync');
+  await farmer.post('/crops', wheat);
+  expect(fsync).toHaveBeenCalled();
+  fsync.mockRestore();
+});
+
+test.skipIf(onPostgres())('a second server on the same folder is refused', async () => {
+  const { exitCode, stderr } = await runCommand(['serve'], server.environment());
+  expect(exitCode).toBe(1);
+  expect(stderr).toContain(`in use by process ${process.pid}`);
+  expect(await server.anonymous.get('/health')).toEqual({ status: 'ok' });
+});
+
+test.runIf(onPostgres())('a sign-out on one process reaches another', async () => {
+  const twin = await server.startTwin();
+  const farmer = await server.farmer();
+  const onTwin = apiClient(() => twin.url, farmer.token);
+  await onTwin.get('/crops');
+  await farmer.delete('/auth/session');
+  await expect.poll(async () => (await onTwin.attempt('GET', '/crops')).status).toBe(401);
+});
+
+test.runIf(onPostgres())('after every connection drops, streams are told to catch up', async () => {
+  const farmer = await server.farmer();
+  const { messages } = await server.listen(farmer);
+  server.context.log.level = 'silent';
+  await server.context.db.execute(sql`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and pid <> pg_backend_pid()`);
+
+  await expect.poll(() => messages.filter(({ type }) => type === 'ready')).toHaveLength(2);
+  await farmer.post('/crops', wheat);
+  await expect.poll(() => messages).toContainEqual({ type: 'changed', topic: 'crops' });
+});
