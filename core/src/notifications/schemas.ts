@@ -101,7 +101,9 @@ export const readInput = z.object({
 });
 
 /** The token is a random id that the app makes for itself: no vendor issues it. */
-export const deviceParams = z.object({ pushToken: idField });
-export const deviceInput = deviceParams.extend({ platform: z.enum(['ios', 'android', 'web']) });
+export const deviceInput = z.object({
+  pushToken: idField,
+  platform: z.enum(['ios', 'android', 'web']),
+});
 export type DeviceInput = z.infer<typeof deviceInput>;
 export const deviceSchema = deviceInput.extend({ userId: z.string() });

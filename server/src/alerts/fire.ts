@@ -5,7 +5,7 @@ import type { Db } from '../db/database';
 import { notifyFrom } from '../notifications/notify';
 
 interface Rule {
-  /** Selects `id`, `user_id`, `news` and `buyer_id`, once for each of the `alerts` that is due. */
+  /** Selects `id`, `user_id`, `news` and `buyer_id`, for each of the `alerts` that is due, maybe twice. */
   due: SQL;
   /** Picks what to tell from `fired`, where several alerts of one user would say the same. */
   fresh?: SQL;
@@ -36,7 +36,7 @@ export async function fireAlerts(
     context,
     sql`due as (${rule.due}),
       claimed as (
-        insert into firings select id, ${now.toISOString()} from due order by id
+        insert into firings select distinct id, ${now.toISOString()}::timestamptz from due order by id
         on conflict (alert_id) do update set fired_at = excluded.fired_at where not ${isCooling}
         returning alert_id as id, true as won
       ),

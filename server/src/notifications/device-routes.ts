@@ -1,10 +1,5 @@
-import {
-  deviceInput,
-  deviceParams,
-  deviceSchema,
-  MAX_DEVICES,
-} from '@cropprice/core/notifications/schemas';
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { deviceInput, deviceSchema, MAX_DEVICES } from '@cropprice/core/notifications/schemas';
+import { desc, eq, inArray } from 'drizzle-orm';
 import { forAnyRole as config } from '../access/guard';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
@@ -35,17 +30,6 @@ export function deviceRoutes(api: Api, { db, clock }: Context): void {
         .offset(MAX_DEVICES);
       await db.delete(devices).where(inArray(devices.pushToken, longestUnseen));
       return reply.status(201).send(device);
-    },
-  );
-
-  api.delete(
-    '/devices/:pushToken',
-    { config, schema: { summary: 'Forget a device', params: deviceParams } },
-    async ({ caller, params }, reply) => {
-      await db
-        .delete(devices)
-        .where(and(eq(devices.userId, caller.id), eq(devices.pushToken, params.pushToken)));
-      return reply.status(204).send();
     },
   );
 }

@@ -163,6 +163,25 @@ describe('the tranche alert', () => {
     expect((await newsOf(farmer)).slice(1)).toMatchObject([{ orders: [3], tonnes: 20 }]);
   });
 
+  test('tells of two campaigns of one crop in turn', async () => {
+    const { farmer, crop } = await planner({ alert: 'trancheTriggered' });
+    const next = await farmer.post('/crops', { ...wheatCrop, campaign: '2027/28' });
+    await farmer.put(`/crops/${next.id}/strategy`, plan);
+    const time = new Date(+server.now() + 1000).toISOString();
+    const quotes = ['2027-03', '2027-09'].map((maturity) => ({
+      market: 'futures',
+      cropType: 'wheat',
+      maturity,
+      price: 195,
+      time,
+    }));
+    await server.operator.post('/quotes', { quotes });
+    expect(await newsOf(farmer)).toHaveLength(1);
+    server.advance(COOLDOWN_MS);
+    await server.runJobs('strategies');
+    expect(await newsOf(farmer)).toMatchObject([{ cropId: crop.id }, { cropId: next.id }]);
+  });
+
   test('never asks for more than is left', async () => {
     const alert = 'trancheTriggered';
     const [nearly, wholly] = [await planner({ alert }), await planner({ alert })];
