@@ -1,3 +1,41 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NotificationList } from '../notifications/NotificationList';
+import { useUnreadCount } from '../notifications/useUnreadCount';
+import { AlertList } from './AlertList';
+import type { FarmerTabs } from '@/app/navigation';
+import { onLiveTopic } from '@/services/live';
+import { refreshAfter } from '@/services/query-client';
+import { Header } from '@/ui/Header';
+import { OfflineBanner } from '@/ui/OfflineBanner';
+import { Screen } from '@/ui/Screen';
+import { Tabs } from '@/ui/Tabs';
+
 export function AlertsScreen() {
-  return null;
+  const { t } = useTranslation(['alerts', 'common']);
+  const navigation = useNavigation<BottomTabNavigationProp<FarmerTabs>>();
+  const unread = useUnreadCount();
+  // Whoever taps the bell while it has a badge wants to see what came.
+  const [tab, setTab] = useState(unread > 0 ? 'received' : 'alerts');
+  useEffect(
+    () => navigation.addListener('tabPress', () => unread > 0 && setTab('received')),
+    [navigation, unread],
+  );
+  // A notification means that an alert has a new last-fired time.
+  useEffect(() => onLiveTopic('notifications', () => void refreshAfter({ topic: 'alerts' })), []);
+
+  const tabs = [
+    { value: 'alerts', label: t('tab.alerts') },
+    { value: 'received', label: t('tab.received') + (unread > 0 ? ` (${unread})` : '') },
+  ];
+  return (
+    <Screen>
+      <Header title={t('common:tab.alerts')} back={false} />
+      <Tabs tabs={tabs} value={tab} onChange={setTab} />
+      <OfflineBanner />
+      {tab === 'alerts' ? <AlertList /> : <NotificationList />}
+    </Screen>
+  );
 }

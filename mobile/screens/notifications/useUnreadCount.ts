@@ -1,3 +1,3 @@
-export function useUnreadCount(): number {
-  return 0;
-}
+import { useNotifications } from './queries';
+
+export const useUnreadCount = (): number => useNotifications().data?.pages[0]?.unreadCount ?? 0;

@@ -1,4 +1,8 @@
+import { StrategyFormScreen } from './StrategyFormScreen';
 import type { Routes } from '@/app/routes';
 
-export type StrategyParams = {};
-export const strategyRoutes: Routes<StrategyParams> = {};
+export type StrategyParams = { EditStrategy: { cropId: string } };
+
+export const strategyRoutes: Routes<StrategyParams> = {
+  EditStrategy: { path: 'crops/:cropId/strategy', screen: StrategyFormScreen },
+};

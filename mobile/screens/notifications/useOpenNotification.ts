@@ -1,0 +1,47 @@
+import type { AppNotification } from '@cropprice/core/notifications/schemas';
+import { useCallback } from 'react';
+import { markRead } from './queries';
+import { useBuyerNavigation, useFarmerNavigation } from '@/app/navigation';
+import { useProfile } from '@/store/store';
+
+/** Goes back to the main tabs rather than opening a second set over the first. */
+const BACK_TO_TABS = { pop: true };
+
+function openAsFarmer(navigation: ReturnType<typeof useFarmerNavigation>, news: AppNotification) {
+  switch (news.type) {
+    case 'priceAbove':
+    case 'priceBelow': {
+      const params = { cropType: news.cropType };
+      return navigation.navigate('Home', { screen: 'Market', params }, BACK_TO_TABS);
+    }
+    case 'buyerBid':
+      if (!news.cropId) return navigation.navigate('Home', { screen: 'Bids' }, BACK_TO_TABS);
+      return navigation.navigate('Sell', { cropId: news.cropId, bidId: news.bidId });
+    case 'trancheTriggered':
+    case 'wait':
+      return navigation.navigate('CropDetail', { cropId: news.cropId, tab: 'strategy' });
+    default:
+      if ('offerId' in news) return navigation.navigate('Offer', { offerId: news.offerId });
+      return navigation.navigate('Home', { screen: 'Alerts' }, BACK_TO_TABS);
+  }
+}
+
+/** Marks a notification read, and opens the screen that it is about. */
+export function useOpenNotification(): (notification: AppNotification) => void {
+  const { role } = useProfile();
+  const asFarmer = useFarmerNavigation();
+  // An agent's tabs have the one screen that is needed here under the same name.
+  const asBuyer = useBuyerNavigation();
+
+  return useCallback(
+    (notification) => {
+      // Offline it stays unread, which loses nothing.
+      if (!notification.read) markRead([notification.id]).catch(() => undefined);
+      if (notification.type === 'supportReply') return asFarmer.navigate('SupportThread');
+      if (role === 'farmer') return openAsFarmer(asFarmer, notification);
+      const screen = 'offerId' in notification ? 'Inbox' : 'Notifications';
+      asBuyer.navigate('Home', { screen }, BACK_TO_TABS);
+    },
+    [role, asFarmer, asBuyer],
+  );
+}

@@ -1,0 +1,120 @@
+import { priceField } from '@cropprice/core/fields';
+import type { Language } from '@cropprice/core/language';
+import { type FarmLimits, proposePlan, proposeShares } from '@cropprice/core/strategy/proposal';
+import {
+  MAX_TRANCHES,
+  shareField,
+  type Strategy,
+  strategyRules,
+} from '@cropprice/core/strategy/schemas';
+import { sum } from '@cropprice/core/strategy/tranches';
+import { numberAsTyped, typedNumber } from '@cropprice/core/typed-number';
+import { useEffect } from 'react';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type * as z from 'zod';
+import { PlanWarnings } from './PlanWarnings';
+import { useFormat } from '@/i18n/format';
+import { useLanguage } from '@/i18n/i18n';
+import { fieldErrorText } from '@/i18n/problems';
+import { ChoiceChip } from '@/ui/ChoiceChip';
+import { DateField } from '@/ui/form/DateField';
+import { Field } from '@/ui/form/Field';
+import { NumberField } from '@/ui/form/TextField';
+import { Text } from '@/ui/Text';
+
+export const strategyFormSchema = (language: Language) =>
+  strategyRules(typedNumber(priceField, language), typedNumber(shareField, language));
+type StrategyValues = z.input<ReturnType<typeof strategyFormSchema>>;
+
+const trancheCounts = Array.from({ length: MAX_TRANCHES }, (_, index) => index + 1);
+
+/** The saved strategy, or else the plan that the farm's limits suggest. */
+export function strategyValues(
+  saved: Strategy | null,
+  limits: FarmLimits,
+  language: Language,
+): StrategyValues {
+  const { windowStart, windowEnd, sharesPct } = saved
+    ? { ...saved, sharesPct: saved.tranches.map(({ sharePct }) => sharePct) }
+    : proposePlan(limits);
+  return {
+    targetPriceEurT: numberAsTyped(saved?.targetPriceEurT, language),
+    windowStart,
+    windowEnd,
+    sharesPct: sharesPct.map((share) => numberAsTyped(share, language)),
+  };
+}
+
+function ShareFields({ limits }: { limits: FarmLimits }) {
+  const { t } = useTranslation('strategy');
+  const format = useFormat();
+  const { control, setValue, trigger } = useFormContext<StrategyValues>();
+  const { errors, isSubmitted } = useFormState({ control });
+  const [typed, windowEnd] = useWatch({ control, name: ['sharesPct', 'windowEnd'] });
+  const shares = typedNumber(shareField, useLanguage()).array().safeParse(typed).data;
+  const totalProblem = (errors.sharesPct?.root ?? errors.sharesPct)?.message;
+
+  // The form checks again only the field that changed, and the total belongs to none of them.
+  const allTyped = typed.join(' ');
+  useEffect(() => void (isSubmitted && trigger('sharesPct')), [allTyped, isSubmitted, trigger]);
+
+  function split(count: number) {
+    if (count === typed.length) return;
+    setValue('sharesPct', proposeShares(limits, count).map(String), { shouldDirty: true });
+  }
+
+  return (
+    <>
+      <Field label={t('form.count')} hint={t('form.countHint')}>
+        <View role="radiogroup" aria-label={t('form.count')} className="flex-row flex-wrap gap-x-1">
+          {trancheCounts.map((count) => (
+            <ChoiceChip
+              key={count}
+              label={String(count)}
+              selected={count === typed.length}
+              onPress={() => split(count)}
+            />
+          ))}
+        </View>
+      </Field>
+      <View className="flex-row flex-wrap gap-3">
+        {typed.map((_, index) => (
+          <View key={`${index} of ${typed.length}`} className="min-w-24 grow basis-[30%]">
+            <NumberField
+              control={control}
+              name={`sharesPct.${index}`}
+              label={t('tranche.name', { order: index + 1 })}
+              unit="%"
+            />
+          </View>
+        ))}
+      </View>
+      <View className="-mt-2">
+        <Text variant="label" color="muted" tabular>
+          {t('form.total', { total: format.percent(shares && sum(shares)) })}
+        </Text>
+        {!!totalProblem && (
+          <Text role="alert" variant="small" color="red">
+            {fieldErrorText(totalProblem)}
+          </Text>
+        )}
+      </View>
+      {shares && <PlanWarnings limits={limits} sharesPct={shares} windowEnd={windowEnd} />}
+    </>
+  );
+}
+
+export function StrategyFields({ limits }: { limits: FarmLimits }) {
+  const { t } = useTranslation('strategy');
+  const { control } = useFormContext<StrategyValues>();
+  return (
+    <>
+      <NumberField control={control} name="targetPriceEurT" label={t('form.target')} unit="€/t" />
+      <ShareFields limits={limits} />
+      <DateField control={control} name="windowStart" label={t('form.start')} />
+      <DateField control={control} name="windowEnd" label={t('form.end')} />
+    </>
+  );
+}

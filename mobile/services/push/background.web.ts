@@ -1,0 +1,2 @@
+/** A closed page cannot run, and waking one takes a browser vendor's push service. */
+export const scheduleBackgroundCheck = (): Promise<void> => Promise.resolve();
