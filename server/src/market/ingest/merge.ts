@@ -76,11 +76,13 @@ export async function compare(tx: Db, series: SQL, anyStored: boolean): Promise<
   );
 }
 
+/** Sorted, so that a series' quotes lie together on disk, whatever the file's order. */
 export async function addNew(tx: Db, series: SQL, importId: number | null): Promise<void> {
   await tx.execute(sql`
     insert into quotes (series_id, time, kind, day, price_cents, import_id)
     select ${series}, ${stagedTime}, kind, day, price_cents, ${importId}::int
-    from staged_quotes s where stored_cents is null and ${series} is not null`);
+    from staged_quotes s where stored_cents is null and ${series} is not null
+    order by source, ms`);
 }
 
 export async function correct(tx: Db, series: SQL, importId: number | null): Promise<void> {

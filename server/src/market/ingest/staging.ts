@@ -11,7 +11,8 @@ import { Refusal } from '../../http/refusal';
 
 export const MAX_SERIES_AT_ONCE = 5000;
 /** The embedded database takes each COPY whole, in memory. */
-const ROWS_PER_COPY = 100_000;
+const ROWS_PER_COPY = 50_000;
+const COPY_TARGET = 'staged_quotes (ms, source, kind, day, price_cents, line)';
 /** From this many rows on, the planner needs to know what the table holds. */
 const ANALYZED_FROM = 2000;
 
@@ -99,18 +100,25 @@ export async function stage(tx: Db, copy: Copy, batches: QuoteBatches): Promise<
   }
 
   let chunks: Buffer[] = [];
-  let total = 0;
-  const flush = () =>
-    copy('staged_quotes (ms, source, kind, day, price_cents, line)', Readable.from(chunks));
-  let copied = 0;
-  for await (const batch of batches) {
-    chunks.push(Buffer.from(batch.map(asCopyText).join('')));
-    total += batch.length;
-    if (total - copied < ROWS_PER_COPY) continue;
-    await flush();
+  let [total, copied] = [0, 0];
+  // The database takes in one lot while the next is read.
+  let copying = Promise.resolve();
+  async function flush() {
+    await copying;
+    copying = copy(COPY_TARGET, Readable.from(chunks));
+    copying.catch(() => undefined);
     [chunks, copied] = [[], total];
   }
-  if (total > copied) await flush();
+  try {
+    for await (const batch of batches) {
+      chunks.push(Buffer.from(batch.map(asCopyText).join('')));
+      total += batch.length;
+      if (total - copied >= ROWS_PER_COPY) await flush();
+    }
+    if (total > copied) await flush();
+  } finally {
+    await copying;
+  }
   if (total >= ANALYZED_FROM) await tx.execute(sql`analyze staged_quotes (source, ms, kind)`);
   return [...sources.values()];
 }
