@@ -1,17 +1,17 @@
 // Everything that can be refused, by code. The API answers in English; the app translates the code.
 import type { Language } from '../language';
 import { accountProblems } from './accounts';
-import { commonProblems } from './common';
-import { marketProblems } from './market';
-import { fileProblems } from './files';
-import { priceProblems } from './prices';
-import { bidProblems } from './bids';
-import { deskProblems } from './desk';
-import { syncProblems } from './sync';
-import { offerProblems } from './offers';
 import { adviceProblems } from './advice';
 import { alertProblems } from './alerts';
+import { bidProblems } from './bids';
+import { commonProblems } from './common';
+import { deskProblems } from './desk';
+import { fileProblems } from './files';
+import { marketProblems } from './market';
+import { offerProblems } from './offers';
+import { priceProblems } from './prices';
 import { supportProblems } from './support';
+import { syncProblems } from './sync';
 
 const problems = {
   ...commonProblems,

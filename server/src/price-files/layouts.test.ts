@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { decodeBuffer } from 'encoding-sniffer';
 import { beforeEach, describe, expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { storedPrices } from '../../test/stored-prices';
 import { useTestServer } from '../../test/test-server';
-import { decodeBuffer } from 'encoding-sniffer';
 
 const server = useTestServer();
 const { attemptImport, clear, everything, exported, importFile } = storedPrices(server);
