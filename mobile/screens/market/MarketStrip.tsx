@@ -1,17 +1,15 @@
-import { type CropType, cropTypes } from '@cropprice/core/crop-types';
 import { parisDay } from '@cropprice/core/dates';
-import { marketStatus } from '@cropprice/core/market/calendar';
-import { isStale } from '@cropprice/core/market/reference';
 import type { LatestPrice } from '@cropprice/core/market/schemas';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Rect } from 'react-native-svg';
-import { useCrops } from '../farm/queries';
 import { Change } from './Change';
 import { useOverview } from './queries';
 import { selectSeries, type Series } from './selection';
+import { useCropOrder } from './useCropOrder';
 import { useFetchAhead } from './useFetchAhead';
 import { usePlaces } from './usePlaces';
+import { usePriceAge } from './usePriceAge';
 import { useSeriesName } from './useSeriesName';
 import { useFarmerNavigation } from '@/app/navigation';
 import { useFormat } from '@/i18n/format';
@@ -27,17 +25,13 @@ import { useNow } from '@/ui/useNow';
 
 const CARD = { width: 156, height: 96, gap: 8 };
 
-function PriceCard({ series, latest, now }: { series: Series; latest: LatestPrice; now: Date }) {
-  const { t } = useTranslation(['market', 'common']);
+function PriceCard({ series, latest }: { series: Series; latest: LatestPrice }) {
+  const { t } = useTranslation();
   const navigation = useFarmerNavigation();
   const format = useFormat();
   const seriesName = useSeriesName();
-  const { cropType, market } = series;
-  const today = parisDay(now);
-  const status = market === 'futures' && marketStatus(new Date(latest.time), now);
-  const when =
-    status && latest.day === today ? format.time(latest.time) : format.shortDay(latest.day);
-  const late = status === 'delayed' || isStale(latest, today);
+  const { cropType } = series;
+  const { when, label, late } = usePriceAge(series, latest);
 
   return (
     <Touchable
@@ -49,7 +43,7 @@ function PriceCard({ series, latest, now }: { series: Series; latest: LatestPric
       <View className="flex-row items-center gap-2">
         <CropPicture cropType={cropType} size={32} />
         <View>
-          <Text variant="label">{t(`common:crop.${cropType}`)}</Text>
+          <Text variant="label">{t(`crop.${cropType}`)}</Text>
           <Text variant="caption" color="muted" numberOfLines={1} className="max-w-40">
             {seriesName(series)}
           </Text>
@@ -62,7 +56,7 @@ function PriceCard({ series, latest, now }: { series: Series; latest: LatestPric
         <View className="flex-row items-center justify-between gap-2">
           <Change eurT={latest.changeEurT} small />
           <Text variant="caption" color={late ? 'amber' : 'muted'}>
-            {status === 'delayed' ? `${when} · ${t('status.delayed')}` : when}
+            {late ? `${when} · ${label}` : when}
           </Text>
         </View>
       </View>
@@ -90,24 +84,17 @@ const placeholder = (
 export function MarketStrip() {
   const { t } = useTranslation('market');
   const { data: overview, isFetching } = useOverview();
-  const grown = useCrops().data?.map(({ cropType }) => cropType) ?? [];
+  const crops = useCropOrder();
   const department = useProfile().region;
   const { places } = usePlaces();
   const now = useNow();
   useFetchAhead(overview, now);
 
-  const isGrown = (cropType: CropType) => +grown.includes(cropType);
-  const cards = [...cropTypes]
-    .sort((a, b) => isGrown(b) - isGrown(a))
-    .flatMap((cropType) => {
-      const choices = { department, place: places[cropType] };
-      const lead = overview && selectSeries(overview, cropType, choices, now).lead;
-      return lead?.latest ? (
-        <PriceCard key={cropType} series={lead} latest={lead.latest} now={now} />
-      ) : (
-        []
-      );
-    });
+  const cards = crops.flatMap((cropType) => {
+    const choices = { department, place: places[cropType] };
+    const lead = overview && selectSeries(overview, cropType, choices, parisDay(now)).lead;
+    return lead?.latest ? <PriceCard key={cropType} series={lead} latest={lead.latest} /> : [];
+  });
   const loading = !overview && isFetching;
   if (cards.length === 0 && !loading) return null;
 

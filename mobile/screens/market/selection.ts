@@ -1,8 +1,8 @@
 // Which two series a crop's market is shown by, before and after the farmer has chosen.
 import type { Campaign } from '@cropprice/core/campaign';
 import type { CropType } from '@cropprice/core/crop-types';
-import { type Day, parisDay } from '@cropprice/core/dates';
-import { frontMaturity, hasContracts, proxyOf } from '@cropprice/core/market/contracts';
+import { type Day, parisInstant } from '@cropprice/core/dates';
+import { frontMaturity, hasContracts, isExpired, proxyOf } from '@cropprice/core/market/contracts';
 import { defaultPlaceOf, frontPrice, referenceOf } from '@cropprice/core/market/reference';
 import type {
   CropPrices,
@@ -20,11 +20,14 @@ export interface QuotedSeries extends Series {
 
 export interface Selection {
   cropType: CropType;
+  today: Day;
   /** Of another crop when it is a proxy, and null for a crop that has neither. */
   futures: QuotedSeries | null;
   physical: QuotedSeries;
   /** The one that stands for the crop's price. */
   lead: QuotedSeries;
+  /** Whether the server has any futures price to show. */
+  traded: boolean;
 }
 
 export interface Choices {
@@ -38,13 +41,14 @@ export interface Choices {
 const latestOf = (prices: readonly LatestPrice[], series: string) =>
   prices.find((price) => price.series === series) ?? null;
 
-function selectFutures(prices: CropPrices, choices: Choices, now: Date): QuotedSeries {
+function selectFutures(prices: CropPrices, choices: Choices, today: Day): QuotedSeries {
   const { cropType, hasFutures } = prices;
   const { campaign, department } = choices;
-  const today = parisDay(now);
   const front = frontPrice(prices, today);
   const nearest =
-    front && campaign ? referenceOf(prices, { campaign, department }, now).nearest : front;
+    front && campaign
+      ? referenceOf(prices, { campaign, department }, parisInstant(today)).nearest
+      : front;
   const unpriced = hasFutures ? null : frontMaturity(cropType, today);
   const series = choices.maturity ?? nearest?.series ?? unpriced ?? FRONT;
   const latest = series === FRONT ? front : latestOf(prices.futures, series);
@@ -55,7 +59,7 @@ export function selectSeries(
   overview: MarketOverview,
   cropType: CropType,
   choices: Choices,
-  now: Date,
+  today: Day,
 ): Selection {
   const own = pricesOf(overview, cropType);
   const place = choices.place ?? defaultPlaceOf(own, choices.department);
@@ -67,15 +71,25 @@ export function selectSeries(
   };
 
   if (own.hasFutures || hasContracts(cropType)) {
-    const futures = selectFutures(own, choices, now);
+    const futures = selectFutures(own, choices, today);
     const leads = own.futures.length > 0 || own.places.length === 0;
-    return { cropType, futures, physical, lead: leads ? futures : physical };
+    return {
+      cropType,
+      today,
+      futures,
+      physical,
+      lead: leads ? futures : physical,
+      traded: own.hasFutures,
+    };
   }
   const proxy = proxyOf(cropType);
   const other = proxy && pricesOf(overview, proxy);
-  const futures = other?.hasFutures ? selectFutures(other, choices, now) : null;
-  return { cropType, futures, physical, lead: physical };
+  const futures = other?.hasFutures ? selectFutures(other, choices, today) : null;
+  return { cropType, today, futures, physical, lead: physical, traded: futures !== null };
 }
+
+export const hasExpired = ({ market, cropType, series }: Series, today: Day): boolean =>
+  market === 'futures' && series !== FRONT && isExpired(cropType, series, today);
 
 /** No contract lives five years, so the long view of any of them is the front month. */
 export const longSeries = ({ market, cropType, series }: Series): Series => ({

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@cropprice/core/dates';
+import { HOUR_MS, parisDay } from '@cropprice/core/dates';
 import type { HistoryQuery, MarketOverview } from '@cropprice/core/market/schemas';
 import { useEffect } from 'react';
 import { useCrops } from '../farm/queries';
@@ -37,7 +37,7 @@ export function useFetchAhead(overview: MarketOverview | undefined, now: Date): 
   const histories = crops.flatMap(({ cropType, campaign: own }) =>
     [own, undefined].flatMap((campaign) => {
       const choices = { department, campaign, place: places[cropType] };
-      return overview ? historiesOf(selectSeries(overview, cropType, choices, now)) : [];
+      return overview ? historiesOf(selectSeries(overview, cropType, choices, parisDay(now))) : [];
     }),
   );
   // As text, so that a new price starts nothing and a new series does.

@@ -9,7 +9,7 @@ const datePatterns = { day: 'd MMM', month: 'MMM', year: 'yyyy' };
 
 /** A chart's numbers and dates, in the reader's language. */
 export function wordingOf<P extends Point>(content: ChartContent<P>, format: Format) {
-  const { signed, clock, noteOf } = content;
+  const { signed, clock, compact, noteOf } = content;
   const price = (cents: Cents) => (signed ? format.signed : format.price)(toEuros(cents));
   const titleOf =
     content.titleOf ??
@@ -31,7 +31,9 @@ export function wordingOf<P extends Point>(content: ChartContent<P>, format: For
         point,
         price: point ? price(point.cents) : MISSING,
         note: point
-          ? [point.time !== time && titleOf(point), noteOf?.(point)].filter(Boolean).join(' · ')
+          ? [!compact && point.time !== time && titleOf(point), noteOf?.(point)]
+              .filter(Boolean)
+              .join(' · ')
           : '',
       }));
       return { title: exact ? titleOf(exact) : '', rows };

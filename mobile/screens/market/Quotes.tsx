@@ -1,0 +1,146 @@
+import type { LatestPrice, MarketOverview } from '@cropprice/core/market/schemas';
+import { type PropsWithChildren, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Change } from './Change';
+import { MaturityPicker } from './MaturityPicker';
+import { PlacePill } from './PlacePill';
+import { pricesOf, useMaturities } from './queries';
+import { marketColors, type QuotedSeries, type Selection, type Series } from './selection';
+import { SeriesPill } from './SeriesPill';
+import { usePriceAge } from './usePriceAge';
+import { useSeriesName } from './useSeriesName';
+import { useFormat } from '@/i18n/format';
+import { Chip } from '@/ui/Chip';
+import { DemoChip } from '@/ui/DemoChip';
+import { Text } from '@/ui/Text';
+
+interface Priced {
+  series: Series;
+  latest: LatestPrice;
+}
+
+function Status({ series, latest }: Priced) {
+  const { t } = useTranslation('market');
+  const { label, tone, updated } = usePriceAge(series, latest);
+  return (
+    <View className="shrink flex-row items-center gap-2">
+      {!!label && <Chip label={label} tone={tone} />}
+      <Text variant="caption" color="muted" className="shrink">
+        {t(series.market === 'futures' ? 'updated' : 'priceOf', { time: updated, day: updated })}
+      </Text>
+    </View>
+  );
+}
+
+function Age({ series, latest }: Priced) {
+  const { when, label, late } = usePriceAge(series, latest);
+  return (
+    <Text variant="caption" color={late ? 'amber' : 'muted'}>
+      {late ? `${when} · ${label}` : when}
+    </Text>
+  );
+}
+
+type ColumnProps = PropsWithChildren<{ series: QuotedSeries; lead: boolean }>;
+
+/** A series' picker over its last price. */
+function Column({ series, lead, children }: ColumnProps) {
+  const { t } = useTranslation('market');
+  const format = useFormat();
+  const { latest } = series;
+  return (
+    <View testID={`${series.market}-quote`} className="min-w-36 flex-1 gap-1">
+      {children}
+      <View className="px-1">
+        <View className="min-h-[34px] justify-end">
+          <Text variant={lead ? 'hero' : 'figure'} color={lead && latest ? 'ink' : 'body'} tabular>
+            {format.price(latest?.priceEurT)}
+            {latest && (
+              <Text variant="small" color="muted">
+                {'\u00a0€/t'}
+              </Text>
+            )}
+          </Text>
+        </View>
+        <View className="min-h-5 flex-row flex-wrap items-center gap-x-1.5">
+          <Change eurT={latest?.changeEurT ?? null} />
+          {latest && !lead ? (
+            <Age series={series} latest={latest} />
+          ) : (
+            <Text variant="caption" color="muted">
+              {!latest && t('noQuote')}
+              {!!latest?.changeSince &&
+                t('changeSince', { day: format.shortDay(latest.changeSince) })}
+            </Text>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  overview: MarketOverview;
+  selection: Selection;
+  onMaturity: (series: string) => void;
+}
+
+/** The futures and the physical price side by side, the crop's own first, and how fresh that is. */
+export function Quotes({ overview, selection, onMaturity }: Props) {
+  const { t } = useTranslation(['market', 'common']);
+  const seriesName = useSeriesName();
+  const [picking, setPicking] = useState(false);
+  const { cropType, today, futures: chosen, physical } = selection;
+  const futuresLead = selection.lead === chosen;
+
+  // The overview leaves out expired contracts.
+  const expired = useMaturities(chosen?.cropType).data?.expired;
+  const lastQuote = expired?.find(({ maturity }) => maturity === chosen?.series)?.latest ?? null;
+  const futures = chosen && { ...chosen, latest: chosen.latest ?? lastQuote };
+  const lead = futures && futuresLead ? futures : physical;
+
+  const columns = [
+    futures && (
+      <Column key="futures" series={futures} lead={futuresLead}>
+        <SeriesPill
+          label={t('maturity.title')}
+          caption={
+            futures.cropType === cropType
+              ? t('market.futures')
+              : t('market.proxy', { crop: t(`common:crop.${futures.cropType}`) })
+          }
+          name={seriesName(futures)}
+          look={{ color: marketColors.futures, lead: futuresLead }}
+          onPress={() => setPicking(true)}
+        />
+      </Column>
+    ),
+    <Column key="physical" series={physical} lead={!futuresLead}>
+      <PlacePill
+        prices={pricesOf(overview, cropType)}
+        place={physical.series}
+        lead={!futuresLead}
+      />
+    </Column>,
+  ];
+
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row flex-wrap gap-2">{futuresLead ? columns : columns.reverse()}</View>
+      <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 pl-1">
+        {lead.latest && <Status series={lead} latest={lead.latest} />}
+        <DemoChip />
+      </View>
+      {picking && futures && (
+        <MaturityPicker
+          prices={pricesOf(overview, futures.cropType)}
+          today={today}
+          value={futures.series}
+          onPick={onMaturity}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </View>
+  );
+}

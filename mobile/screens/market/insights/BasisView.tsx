@@ -1,0 +1,96 @@
+import { roundHalfUp, toEuros } from '@cropprice/core/amounts';
+import type { BasisPoint } from '@cropprice/core/market/basis';
+import { rollsOf } from '@cropprice/core/market/history';
+import type { ChartRange } from '@cropprice/core/market/ranges';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChartPlaceholder, useChartHeight } from '../ChartPlaceholder';
+import { dailyRanges, periodOf, spanOf, within } from '../periods';
+import { PlacePill } from '../PlacePill';
+import { pricesOf } from '../queries';
+import { RangePicker } from '../RangePicker';
+import { ProxyRemark, Remark } from '../Remark';
+import { marketColors } from '../selection';
+import { Headline } from './Headline';
+import { type InsightProps, useBasis } from './insights';
+import { useTakeaways } from './useTakeaways';
+import { useFormat } from '@/i18n/format';
+import { Chart } from '@/ui/chart/Chart';
+import type { ChartContent } from '@/ui/chart/model';
+import { TableButton } from '@/ui/chart/TableButton';
+import { EmptyState } from '@/ui/EmptyState';
+import { FigureRow } from '@/ui/Figure';
+import { QueryView } from '@/ui/QueryView';
+
+function Sum({ place, points }: { place: string; points: readonly BasisPoint[] }) {
+  const { t } = useTranslation('market');
+  const format = useFormat();
+  const last = points.at(-1);
+  if (!last) return null;
+  const average = roundHalfUp(points.reduce((sum, { cents }) => sum + cents, 0) / points.length);
+  const contract = last.maturity ? format.month(last.maturity) : t('front');
+  return (
+    <View>
+      <FigureRow label={place} value={format.pricePerTonne(toEuros(last.physicalCents))} />
+      <FigureRow label={contract} value={format.pricePerTonne(toEuros(last.futuresCents))} />
+      <FigureRow label={t('basis.average')} value={`${format.signed(toEuros(average))}\u00a0€/t`} />
+    </View>
+  );
+}
+
+/** How far the physical price has stood from the futures. */
+export function BasisView({ overview, selection }: InsightProps) {
+  const { t } = useTranslation('market');
+  const format = useFormat();
+  const takeaways = useTakeaways();
+  const height = useChartHeight();
+  const [range, setRange] = useState<ChartRange>('1Y');
+  const query = useBasis(selection);
+  const { cropType, today, physical } = selection;
+  const basis = query.data;
+
+  const shown = useMemo(() => {
+    if (!basis) return undefined;
+    const period = periodOf(range, [basis.history], today);
+    const points = within(basis.points, period);
+    const chart: ChartContent<BasisPoint> = {
+      label: `${t('basis.title')}, ${t(`range.long.${range}`)}`,
+      lines: [
+        { label: t('basis.tab'), color: marketColors.physical, lead: true, tagged: true, points },
+      ],
+      span: spanOf(period, [points]),
+      dividers: rollsOf(points).map(({ point }) => point.time),
+      signed: true,
+      noteOf: ({ maturity }) => (maturity ? `vs ${format.month(maturity)}` : undefined),
+    };
+    return points.length > 0 ? { points, chart } : undefined;
+  }, [basis, range, today, t, format]);
+  const last = basis?.points.at(-1);
+
+  return (
+    <>
+      <PlacePill prices={pricesOf(overview, cropType)} place={physical.series} lead />
+      {last && <Headline text={takeaways.basis(last)} note={format.day(last.day)} />}
+      <QueryView query={query} placeholder={<ChartPlaceholder />}>
+        {() =>
+          shown ? (
+            <Chart key={range} content={shown.chart} height={height} />
+          ) : (
+            <EmptyState picture="chart" message={t('basis.empty')} />
+          )
+        }
+      </QueryView>
+      <View className="flex-row items-center">
+        <RangePicker ranges={dailyRanges} value={range} onChange={setRange} />
+        {shown && <TableButton content={shown.chart} />}
+      </View>
+      <Sum place={physical.series} points={shown?.points ?? []} />
+      <View className="gap-1">
+        <Remark>{t('basis.meaning')}</Remark>
+        <ProxyRemark selection={selection} />
+        {!!shown?.chart.dividers?.length && <Remark>▲ {t('remark.rolls')}</Remark>}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,189 @@
+import { toEuros } from '@cropprice/core/amounts';
+import { type Campaign, campaignEnd, campaignOfDay, campaignStart } from '@cropprice/core/campaign';
+import { addMonths, type Day, firstDayOf, monthOf, parisDay } from '@cropprice/core/dates';
+import { timeOfDay } from '@cropprice/core/market/history';
+import { overlayCampaigns } from '@cropprice/core/market/seasons';
+import type { PricePoint } from '@cropprice/core/market/series';
+import { extremesOf } from '@cropprice/core/market/shape';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChartPlaceholder, useChartHeight } from '../ChartPlaceholder';
+import { useHistory } from '../queries';
+import { Remark } from '../Remark';
+import { dailyPrices, longSeries } from '../selection';
+import { useLineName } from '../useSeriesName';
+import { Headline } from './Headline';
+import type { InsightProps } from './insights';
+import { useFormat } from '@/i18n/format';
+import { Chart } from '@/ui/chart/Chart';
+import type { ChartContent, Line, Look } from '@/ui/chart/model';
+import { readerOf } from '@/ui/chart/reading';
+import { Swatch } from '@/ui/chart/Swatch';
+import { TableButton } from '@/ui/chart/TableButton';
+import { ChoiceChip } from '@/ui/ChoiceChip';
+import { EmptyState } from '@/ui/EmptyState';
+import { Icon } from '@/ui/Icon';
+import { QueryView } from '@/ui/QueryView';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+
+/** From this campaign back. Neighbours in hue differ in dash. */
+const looks: Look[] = [
+  { color: 'teal', lead: true },
+  { color: 'rust' },
+  { color: 'blue' },
+  { color: 'grainDeep', dash: 'long' },
+  { color: 'muted' },
+  { color: 'soil', dash: 'short' },
+];
+
+interface RowProps {
+  line: Line<PricePoint>;
+  /** The campaign's price at the date being compared. */
+  point: PricePoint | null;
+  shown: boolean;
+  onToggle: () => void;
+}
+
+function CampaignRow({ line, point, shown, onToggle }: RowProps) {
+  const { t } = useTranslation('market');
+  const format = useFormat();
+  const price = (each: PricePoint | null) => format.price(each && toEuros(each.cents));
+  const extremes = extremesOf(line.points);
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={shown && extremes !== null}
+      disabled={!extremes}
+      onPress={onToggle}
+      className="min-h-12 flex-row items-center gap-3 border-b border-line py-1"
+    >
+      <Icon name={shown && extremes ? 'check-square' : 'square'} color="muted" />
+      <Swatch look={line} />
+      <View className="flex-1">
+        <Text variant={line.lead ? 'label' : 'small'}>{line.label}</Text>
+        <Text variant="caption" color="muted" tabular>
+          {extremes ? `${price(extremes.low)} – ${price(extremes.high)}` : t('campaigns.noData')}
+        </Text>
+      </View>
+      <Text variant="heading" tabular>
+        {price(point)}
+      </Text>
+    </Touchable>
+  );
+}
+
+function Overlay({ points, today }: { points: readonly PricePoint[]; today: Day }) {
+  const { t } = useTranslation('market');
+  const format = useFormat();
+  const height = useChartHeight();
+  const [hidden, setHidden] = useState<Campaign[]>([]);
+  const toggle = (campaign: Campaign) =>
+    setHidden(
+      hidden.includes(campaign)
+        ? hidden.filter((each) => each !== campaign)
+        : [...hidden, campaign],
+    );
+
+  const { lines, day, readings } = useMemo(() => {
+    const lines = overlayCampaigns(points, today)
+      .reverse()
+      .map(({ campaign, points }, age): Line<PricePoint> => ({
+        color: 'muted',
+        ...looks[age],
+        label: campaign,
+        tagged: age === 0,
+        points,
+      }));
+    // The campaigns are compared at the date of this one's last price.
+    const day = lines[0]?.points.at(-1)?.day ?? today;
+    return { lines, day, readings: readerOf(lines).readAt(timeOfDay(day)) };
+  }, [points, today]);
+
+  const chart = useMemo((): ChartContent<PricePoint> => {
+    const campaign = campaignOfDay(today);
+    const start = campaignStart(campaign);
+    const months = Array.from({ length: 12 }, (_, index) =>
+      firstDayOf(addMonths(monthOf(start), index)),
+    );
+    return {
+      label: t('campaigns.title'),
+      lines: lines.filter(({ label, points }) => points.length > 0 && !hidden.includes(label)),
+      span: { from: timeOfDay(start), to: timeOfDay(campaignEnd(campaign)) },
+      ticks: months.map((first) => ({ time: timeOfDay(first), label: format.dayAs(first, 'MMM') })),
+      titleOf: ({ time }) => format.dayAs(parisDay(new Date(time)), 'd MMM'),
+      compact: true,
+    };
+  }, [lines, hidden, today, t, format]);
+
+  const [now, ...past] = readings.map(({ point }) => point?.cents);
+  const known = past.filter((cents) => cents !== undefined);
+  const date = format.dayAs(day, 'd MMMM');
+  const headline =
+    now === undefined || known.length === 0
+      ? t('campaigns.about')
+      : t('campaigns.above', {
+          above: known.filter((cents) => cents < now).length,
+          count: known.length,
+        });
+
+  return (
+    <>
+      <Headline text={headline} note={t('campaigns.comparedOn', { date })}>
+        <TableButton content={chart} oldestFirst />
+      </Headline>
+      <Chart content={chart} height={height} />
+      <View>
+        <Remark>{t('campaigns.rows', { date })}</Remark>
+        {readings.map(({ line, point }) => (
+          <CampaignRow
+            key={line.label}
+            {...{ line, point }}
+            shown={!hidden.includes(line.label)}
+            onToggle={() => toggle(line.label)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+/** This campaign laid over the previous five, from July to June. */
+export function CampaignsView({ selection }: InsightProps) {
+  const { t } = useTranslation('market');
+  const { cropType, today, lead, futures, physical, traded } = selection;
+  const lineName = useLineName(cropType);
+  const [market, setMarket] = useState(lead.market);
+  const choices = [...(futures && traded ? [longSeries(futures)] : []), physical];
+  const series = choices.find((each) => each.market === market) ?? physical;
+  const query = useHistory(dailyPrices(series));
+
+  return (
+    <>
+      <View
+        role="radiogroup"
+        aria-label={t('markets')}
+        className="-mb-2 flex-row flex-wrap gap-x-2"
+      >
+        {choices.map((each) => (
+          <ChoiceChip
+            key={each.market}
+            label={lineName(each)}
+            selected={each === series}
+            onPress={() => setMarket(each.market)}
+          />
+        ))}
+      </View>
+      <QueryView query={query} placeholder={<ChartPlaceholder />}>
+        {({ points }) =>
+          points.length > 0 ? (
+            <Overlay points={points} today={today} />
+          ) : (
+            <EmptyState picture="chart" message={t('campaigns.empty')} />
+          )
+        }
+      </QueryView>
+    </>
+  );
+}

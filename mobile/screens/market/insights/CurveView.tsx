@@ -1,0 +1,105 @@
+import { toEuros } from '@cropprice/core/amounts';
+import { harvestYear } from '@cropprice/core/campaign';
+import { firstDayOf } from '@cropprice/core/dates';
+import type { CurvePoint } from '@cropprice/core/market/curve';
+import { timeOfDay } from '@cropprice/core/market/history';
+import { Fragment, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Change } from '../Change';
+import { useChartHeight } from '../ChartPlaceholder';
+import { ProxyRemark, Remark } from '../Remark';
+import { marketColors } from '../selection';
+import { Headline } from './Headline';
+import { type InsightProps, useCurve } from './insights';
+import { useTakeaways } from './useTakeaways';
+import { useFormat } from '@/i18n/format';
+import { Chart } from '@/ui/chart/Chart';
+import type { ChartContent, Point } from '@/ui/chart/model';
+import { EmptyState } from '@/ui/EmptyState';
+import { SectionCaption } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+
+/** The chart's values as a list, by harvest. A price of an earlier day than the rest says so. */
+function Contracts({ curve, lastDay }: { curve: readonly CurvePoint[]; lastDay: string }) {
+  const { t } = useTranslation('market');
+  const format = useFormat();
+  return (
+    <View>
+      {curve.map(({ maturity, campaign, cents, spread, day, stale }, index) => (
+        <Fragment key={maturity}>
+          {campaign !== curve[index - 1]?.campaign && (
+            <SectionCaption title={t('maturity.harvest', { year: harvestYear(campaign) })} />
+          )}
+          <View accessible testID="curve-row" className="min-h-11 flex-row items-center gap-3 py-1">
+            <View className="flex-1">
+              <Text>{format.month(maturity)}</Text>
+              {day < lastDay && (
+                <Text variant="caption" color={stale ? 'amber' : 'muted'}>
+                  {t('priceOf', { day: format.shortDay(day) })}
+                </Text>
+              )}
+            </View>
+            {index > 0 && <Change eurT={toEuros(spread)} />}
+            <Text variant="heading" tabular className="min-w-16 text-right">
+              {format.price(toEuros(cents))}
+            </Text>
+          </View>
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+/** The last price of every maturity: does waiting pay? */
+export function CurveView(props: InsightProps) {
+  const { t } = useTranslation('market');
+  const format = useFormat();
+  const takeaways = useTakeaways();
+  const height = useChartHeight();
+  const curve = useCurve(props);
+
+  const chart = useMemo((): ChartContent<CurvePoint & Point> => {
+    const points = curve.map((point) => ({
+      ...point,
+      time: timeOfDay(firstDayOf(point.maturity)),
+    }));
+    return {
+      label: t('curve.title'),
+      lines: [
+        {
+          label: t('market.futures'),
+          color: marketColors.futures,
+          shape: 'dots',
+          lead: true,
+          points,
+        },
+      ],
+      ticks: points.map(({ time, maturity }) => ({
+        time,
+        label: format.dayAs(firstDayOf(maturity), 'MMM yy'),
+      })),
+      titleOf: ({ maturity }) => format.month(maturity),
+      noteOf: ({ day }) => t('priceOf', { day: format.shortDay(day) }),
+    };
+  }, [curve, t, format]);
+
+  const [nearest] = curve;
+  const lastDay = curve
+    .map(({ day }) => day)
+    .sort()
+    .at(-1);
+  if (!nearest || !lastDay) return <EmptyState picture="chart" message={t('curve.empty')} />;
+  return (
+    <>
+      <Headline
+        text={takeaways.curve(curve)}
+        note={t('curve.asOf', { day: format.day(lastDay) })}
+      />
+      <Chart content={chart} height={height} />
+      <ProxyRemark selection={props.selection} />
+      <Remark>{t('curve.spreads', { nearest: format.month(nearest.maturity) })}</Remark>
+      <Contracts curve={curve} lastDay={lastDay} />
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { DemoChip } from '@/ui/DemoChip';
+import { Text } from '@/ui/Text';
+
+/** What a view comes down to. Children are round actions at its right. */
+export function Headline({
+  text,
+  note,
+  children,
+}: PropsWithChildren<{ text: string; note: string }>) {
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1 gap-1">
+        <Text variant="heading" tabular>
+          {text}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <Text variant="caption" color="muted" className="shrink">
+            {note}
+          </Text>
+          <DemoChip />
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
