@@ -1,20 +1,26 @@
 import * as z from 'zod';
-import { cropTypeField, numberField, priceField, requiredOr } from '../fields';
+import { cropTypeField, type numberField, priceField, requiredOr } from '../fields';
 import { markets } from '../market/series';
 import { problem } from '../problems/index';
 import { typedNumber } from '../typed-number';
 
-export const monthNumberField = z
+const monthNumberField = z
   .int(requiredOr('not_a_month_number'))
   .min(1, problem('not_a_month_number'))
   .max(12, problem('not_a_month_number'));
+
+export const simulationFields = z.object({
+  cropType: cropTypeField,
+  targetPriceEurT: priceField,
+  startMonth: monthNumberField,
+  endMonth: monthNumberField,
+});
 
 /** A blank parameter is an error, where coercion would read it as 0. */
 const inQuery = (rule: typeof numberField) =>
   z.string(requiredOr('not_a_number')).pipe(typedNumber(rule, 'en'));
 
-export const simulationQuery = z.object({
-  cropType: cropTypeField,
+export const simulationQuery = simulationFields.extend({
   targetPriceEurT: inQuery(priceField),
   startMonth: inQuery(monthNumberField),
   endMonth: inQuery(monthNumberField),
@@ -39,6 +45,5 @@ export const simulationSchema = z.object({
   market: z.enum(markets),
   /** `nearest` for the nearest futures, or the place of a physical price. */
   series: z.string(),
-  demo: z.boolean(),
 });
 export type Simulation = z.infer<typeof simulationSchema>;

@@ -1,9 +1,9 @@
+import type { SimulatorStart } from './simulator-form';
+import { SimulatorScreen } from './SimulatorScreen';
 import type { Routes } from '@/app/routes';
 
-export type SimulatorParams = {
-  Simulator:
-    { cropType?: string; target?: string; startMonth?: string; endMonth?: string } | undefined;
-};
+export type SimulatorParams = { Simulator: SimulatorStart | undefined };
+
 export const simulatorRoutes: Routes<SimulatorParams> = {
-  Simulator: { path: 'simulator', screen: () => null },
+  Simulator: { path: 'simulator', screen: SimulatorScreen },
 };

@@ -19,7 +19,7 @@ export async function simulate(
   { cropType, targetPriceEurT, startMonth, endMonth }: SimulationQuery,
   department: string | null,
 ): Promise<Simulation> {
-  const { db, settings } = context;
+  const { db } = context;
   const now = context.clock();
   const catalog = await catalogOf(db, context, cropType);
   const prices = pricesIn(catalog, cropType, parisDay(now));
@@ -40,6 +40,5 @@ export async function simulate(
     ...tally(campaigns),
     market: place ? 'physical' : 'futures',
     series: place ?? 'nearest',
-    demo: settings.demo,
   };
 }

@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SimulationResult } from './SimulationResult';
+import {
+  CAMPAIGN_MONTHS,
+  simulatorFormSchema,
+  type SimulatorStart,
+  simulatorValues,
+} from './simulator-form';
+import { useFormat } from '@/i18n/format';
+import { useLanguage } from '@/i18n/i18n';
+import { EmptyState } from '@/ui/EmptyState';
+import { FormBody } from '@/ui/form/FormScreen';
+import { useCropOptions } from '@/ui/form/options';
+import { PickerField } from '@/ui/form/PickerField';
+import { NumberField } from '@/ui/form/TextField';
+import { Header } from '@/ui/Header';
+import { Screen } from '@/ui/Screen';
+
+/** The result follows the fields, so it can never belong to other values than those on screen. */
+export function SimulatorScreen(start: SimulatorStart) {
+  const { t } = useTranslation(['simulator', 'common']);
+  const language = useLanguage();
+  const format = useFormat();
+  const schema = simulatorFormSchema(language);
+  const { control } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: simulatorValues(start, language),
+    mode: 'onChange',
+  });
+  const query = schema.safeParse(useWatch({ control })).data;
+  const months = CAMPAIGN_MONTHS.map((value) => ({ value, label: format.monthName(value) }));
+
+  return (
+    <Screen>
+      <Header title={t('title')} />
+      <FormBody>
+        <PickerField
+          control={control}
+          name="cropType"
+          label={t('common:field.crop')}
+          options={useCropOptions()}
+        />
+        <NumberField control={control} name="targetPriceEurT" label={t('target')} unit="€/t" />
+        <View className="flex-row gap-3">
+          {(['startMonth', 'endMonth'] as const).map((name) => (
+            <View key={name} className="flex-1">
+              <PickerField control={control} name={name} label={t(name)} options={months} />
+            </View>
+          ))}
+        </View>
+        {query ? (
+          <SimulationResult query={query} />
+        ) : (
+          <EmptyState picture="chart" message={t('prompt')} />
+        )}
+      </FormBody>
+    </Screen>
+  );
+}
