@@ -1,24 +1,26 @@
 import type { Profile } from '@cropprice/core/accounts/schemas';
 import { useEffect } from 'react';
+import { eraseDeletedAccounts } from '@/services/account-erasure';
 import { api } from '@/services/api';
 import { useIsOnline } from '@/services/connection';
 import { onLiveTopic, openLiveStream } from '@/services/live';
 import { receiveProfile, settleSignOut } from '@/services/session';
 
-/** Signed in, keeps the live stream open and the profile fresh; signed out, tells the server so. */
+/** The stream, the profile, and what is owed to past sessions. What fails is tried again later. */
 export function useSessionUpkeep(profile: Profile | null): void {
   const online = useIsOnline();
   const accountId = profile?.id;
   const role = profile?.role;
 
   useEffect(() => {
-    if (online && !accountId) void settleSignOut();
+    if (!online) return;
+    if (!accountId) void settleSignOut();
+    eraseDeletedAccounts(accountId).catch(() => undefined);
   }, [online, accountId]);
 
   useEffect(() => (accountId && role ? openLiveStream(accountId) : undefined), [accountId, role]);
 
   useEffect(
-    // A read that fails is made again when the stream reopens.
     () =>
       onLiveTopic(
         'profile',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCrops, useFarm } from '../farm/queries';
 import { MarketStrip } from '../market/MarketStrip';
+import { useOverview } from '../market/queries';
 import { OrphanNotice } from '../sales/OrphanNotice';
 import { CropCards } from './CropCards';
 import { useFarmerNavigation } from '@/app/navigation';
@@ -19,6 +20,7 @@ export function DashboardScreen() {
   const navigation = useFarmerNavigation();
   const farm = useFarm().data;
   const crops = useCrops();
+  const pricesAt = useOverview().dataUpdatedAt;
   const refresh = useRefresh(() => queryClient.invalidateQueries());
 
   const noCrop = (
@@ -41,7 +43,7 @@ export function DashboardScreen() {
           onPress={() => navigation.navigate('Offers')}
         />
       </HomeHeader>
-      <OfflineBanner pricesAt={crops.dataUpdatedAt} />
+      <OfflineBanner pricesAt={pricesAt} />
       <ScrollBody refreshControl={refresh.control} contentContainerClassName="grow gap-3">
         <MarketStrip />
         <OrphanNotice />

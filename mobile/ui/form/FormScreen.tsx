@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { confirm } from '../Dialog';
 import { Header } from '../Header';
 import { FieldScrollView } from '../phone-input';
 import { Screen } from '../Screen';
+import { useLeaveGuard } from './useLeaveGuard';
 import { useSubmit } from './useSubmit';
 
 /** A scrolling body that keeps the focused field above the keyboard. */
@@ -18,29 +18,6 @@ export function FormBody({ children }: PropsWithChildren) {
       <View className="grow gap-4 px-6 pb-6 pt-2">{children}</View>
     </FieldScrollView>
   );
-}
-
-/** Asks before typed text is lost. Call the returned function to leave without being asked. */
-function useLeaveGuard(hasChanges: boolean): () => void {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const free = useRef(false);
-
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', (event) => {
-        if (!hasChanges || free.current) return;
-        event.preventDefault();
-        void confirm({
-          title: t('discard.title'),
-          message: t('discard.message'),
-          confirmLabel: t('discard.confirm'),
-          cancelLabel: t('discard.stay'),
-        }).then((leave) => leave && navigation.dispatch(event.data.action));
-      }),
-    [hasChanges, navigation, t],
-  );
-  return () => void (free.current = true);
 }
 
 interface Props<Values extends FieldValues, Output, Saved> extends PropsWithChildren {

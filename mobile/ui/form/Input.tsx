@@ -10,11 +10,21 @@ export interface InputProps extends Omit<TextInputProps, 'label' | 'ref'> {
   label: string;
   icon?: IconName;
   unit?: string;
+  /** Of a multiline input. */
+  minHeight?: number;
   ref?: Ref<NativeInput>;
 }
 
 /** The grey pill that takes typing. */
-export function Input({ label, icon, unit, error, multiline, ...props }: InputProps) {
+export function Input({
+  label,
+  icon,
+  unit,
+  error,
+  multiline,
+  minHeight = 120,
+  ...props
+}: InputProps) {
   return (
     <View className="justify-center">
       <TextInput
@@ -28,7 +38,7 @@ export function Input({ label, icon, unit, error, multiline, ...props }: InputPr
         outlineStyle={multiline ? styles.box : styles.pill}
         style={[styles.input, !multiline && styles.oneLine]}
         contentStyle={[
-          multiline && styles.lines,
+          multiline && [styles.lines, { minHeight, maxHeight: 2 * minHeight }],
           { paddingLeft: icon ? 46 : 20, paddingRight: unit ? 52 : 20 },
         ]}
         {...props}
@@ -54,5 +64,5 @@ const styles = StyleSheet.create({
   oneLine: { height: FIELD_HEIGHT },
   pill: { borderRadius: FIELD_HEIGHT / 2 },
   box: { borderRadius: 16 },
-  lines: { minHeight: 120, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
+  lines: { paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
 });

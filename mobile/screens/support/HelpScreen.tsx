@@ -1,0 +1,86 @@
+import type { HelpArticle } from '@cropprice/core/support/schemas';
+import { searchArticles } from '@cropprice/core/support/search';
+import debounce from 'lodash.debounce';
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SignOutRow } from '../profile/SignOutRow';
+import { useArticles } from './queries';
+import { useSharedNavigation } from '@/app/navigation';
+import { useLanguage } from '@/i18n/i18n';
+import { useProfile } from '@/store/store';
+import { EmptyState } from '@/ui/EmptyState';
+import { Header } from '@/ui/Header';
+import { MenuRow } from '@/ui/MenuRow';
+import { QueryView } from '@/ui/QueryView';
+import { Screen, ScrollBody } from '@/ui/Screen';
+import { SearchField } from '@/ui/SearchField';
+import { SectionCaption } from '@/ui/Section';
+
+const SEARCH_PAUSE_MS = 200;
+
+function ArticleRows({ articles, query }: { articles: HelpArticle[]; query: string }) {
+  const { t } = useTranslation('support');
+  const navigation = useSharedNavigation();
+  const language = useLanguage();
+  const found = searchArticles(
+    articles.filter((article) => article.language === language),
+    query,
+  );
+  if (found.length === 0) return <EmptyState picture="search" message={t('noArticle')} />;
+  return found.map(({ id, title }) => (
+    <MenuRow
+      key={id}
+      icon="file-text"
+      label={title}
+      onPress={() => navigation.navigate('Article', { articleId: id })}
+    />
+  ));
+}
+
+export function HelpScreen() {
+  const { t } = useTranslation('support');
+  const navigation = useSharedNavigation();
+  const isAgent = useProfile().role === 'agent';
+  const articles = useArticles();
+  const [typed, setTyped] = useState('');
+  const [query, setQuery] = useState('');
+  const searchSoon = useMemo(() => debounce(setQuery, SEARCH_PAUSE_MS), []);
+  useEffect(() => {
+    searchSoon(typed);
+    return () => searchSoon.cancel();
+  }, [typed, searchSoon]);
+
+  return (
+    <Screen>
+      <Header title={t('title')} />
+      <View className="px-6 pb-2">
+        <SearchField label={t('search')} value={typed} onChange={setTyped} />
+      </View>
+      <ScrollBody contentContainerClassName="gap-5 px-6 pb-8">
+        {!isAgent && (
+          <MenuRow
+            icon="message-circle"
+            label={t('thread.open')}
+            onPress={() => navigation.navigate('SupportThread')}
+          />
+        )}
+        <View>
+          <SectionCaption title={t('articles')} />
+          <QueryView query={articles}>
+            {(all) => <ArticleRows articles={all} query={query} />}
+          </QueryView>
+        </View>
+        <View>
+          <SectionCaption title={t('account')} />
+          <MenuRow
+            icon="trash-2"
+            label={t('deletion.open')}
+            onPress={() => navigation.navigate('Deletion')}
+          />
+          <SignOutRow />
+        </View>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { languages } from '@cropprice/core/language';
+import { problem } from '@cropprice/core/problems/index';
+import { articleInput, type HelpArticle, tagsField } from '@cropprice/core/support/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { deleteArticle, publishArticle, useArticle } from '../queries';
+import { languageNames, useLanguage } from '@/i18n/i18n';
+import { Button } from '@/ui/Button';
+import { confirm } from '@/ui/Dialog';
+import { FormScreen } from '@/ui/form/FormScreen';
+import { ChoiceField } from '@/ui/form/PickerField';
+import { TextField } from '@/ui/form/TextField';
+import { LoadedScreen } from '@/ui/LoadedScreen';
+import { showError } from '@/ui/Toast';
+
+const schema = articleInput.extend({
+  tags: z
+    .string()
+    .transform((text) => text.split(',').filter((tag) => tag.trim()))
+    // Checked as a whole, so that the error stands beside the one field.
+    .refine((tags) => tagsField.safeParse(tags).success, problem('too_long')),
+});
+const languageOptions = languages.map((value) => ({ value, label: languageNames[value] }));
+
+function ArticleForm({ articleId, article }: { articleId: string; article: HelpArticle | null }) {
+  const { t } = useTranslation(['support', 'common']);
+  const language = useLanguage();
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      language,
+      title: '',
+      body: '',
+      ...article,
+      tags: article?.tags.join(', ') ?? '',
+    },
+  });
+  const { control } = form;
+
+  async function askThenDelete(close: () => void) {
+    const question = {
+      title: t('console.deleteTitle'),
+      confirmLabel: t('common:delete'),
+      danger: true,
+    };
+    if (await confirm(question)) await deleteArticle(articleId).then(close, showError);
+  }
+
+  return (
+    <FormScreen
+      title={t(article ? 'console.editArticle' : 'console.newArticle')}
+      form={form}
+      save={(values) => publishArticle(articleId, values)}
+      saveLabel={t('console.publish')}
+      needsConnection
+      footer={(close) =>
+        article && (
+          <Button
+            look="secondary"
+            icon="trash-2"
+            label={t('common:delete')}
+            onPress={() => askThenDelete(close)}
+          />
+        )
+      }
+    >
+      <ChoiceField
+        control={control}
+        name="language"
+        label={t('console.language')}
+        options={languageOptions}
+      />
+      <TextField control={control} name="title" label={t('console.articleTitle')} />
+      <TextField
+        control={control}
+        name="body"
+        label={t('console.body')}
+        hint={t('console.bodyHint')}
+        multiline
+        minHeight={280}
+      />
+      <TextField
+        control={control}
+        name="tags"
+        label={t('console.tags')}
+        hint={t('console.tagsHint')}
+        optional
+      />
+    </FormScreen>
+  );
+}
+
+/** An id that no article has yet starts a new one. */
+export function ArticleEditorScreen({ articleId }: { articleId: string }) {
+  return (
+    <LoadedScreen query={useArticle(articleId)}>
+      {(article) => <ArticleForm articleId={articleId} article={article} />}
+    </LoadedScreen>
+  );
+}

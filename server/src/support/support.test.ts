@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { useTestServer } from '../../test/test-server';
+
+const server = useTestServer();
+
+describe('help articles', () => {
+  const search = async (query) =>
+    (await (await server.farmer()).get(`/help/articles?${query}`)).items;
+  const publish = async (body, id = randomUUID()) =>
+    (await server.agent()).attempt('PUT', `/help/articles/${id}`, {
+      language: 'en',
+      title: 'Moisture',
+      body,
+    });
+
+  test.each([
+    ['q=alert&language=en', 'Setting up alerts'],
+    ['q=ALERTE', 'Créer une alerte'],
+    ['q=mais', 'Lire le graphique du marché'],
+  ])('%s finds "%s" first', async (query, title) => {
+    expect((await search(query))[0].title).toBe(title);
+  });
+
+  test('markup and wildcards match nothing', async () => {
+    for (const query of ['h2', '_', '%25%25']) expect(await search(`q=${query}`)).toEqual([]);
+  });
+
+  test('script, handlers, pictures and odd links are taken out', async () => {
+    const { body } = await publish(
+      '<p onclick="x()">Dry<script>x()</script><img src="https://example.org/a.png"> <a href="javascript:x()">grain</a></p>',
+    );
+    expect(body.body).toBe('<p>Dry <a>grain</a></p>');
+    expect((await publish('<script>x()</script>')).body.error.fields).toMatchObject([
+      { path: 'body', code: 'empty_article' },
+    ]);
+  });
+
+  test('plain text keeps its paragraphs and its signs', async () => {
+    const { body } = await publish('Under < 15 % & clean\nor dried\n\nThen sell');
+    expect(body.body).toBe('<p>Under &lt; 15 % &amp; clean<br />or dried</p>\n<p>Then sell</p>');
+  });
+
+  test('a built-in article can be replaced, and stays deleted', async () => {
+    const [{ id }] = await search('q=GDPR');
+    await publish('Our own policy', id);
+    expect(await search('q=own+policy')).toMatchObject([{ id }]);
+    await (await server.agent()).delete(`/help/articles/${id}`);
+    await server.restart();
+    expect((await search('')).map((article) => article.id)).not.toContain(id);
+  });
+});
+
+describe('support threads', () => {
+  test('a reply is notified, and a thread is private to its user', async () => {
+    const [farmer, other, agent] = [
+      await server.farmer(),
+      await server.farmer(),
+      await server.agent(),
+    ];
+    const question = { id: randomUUID(), text: '<b>Help</b>' };
+    await farmer.post('/support/messages', question);
+    await farmer.post('/support/messages', question);
+    await agent.post(`/support/threads/${farmer.id}/messages`, { text: 'Here' });
+
+    expect((await farmer.get('/support/messages')).items).toMatchObject([
+      { fromRole: 'agent', text: 'Here' },
+      { fromRole: 'farmer', text: '<b>Help</b>' },
+    ]);
+    expect((await farmer.get('/notifications')).items).toMatchObject([{ type: 'supportReply' }]);
+    expect((await other.get('/support/messages')).items).toEqual([]);
+    expect((await other.attempt('POST', '/support/messages', question)).status).toBe(409);
+  });
+
+  test('unanswered threads come first, the longest wait on top', async () => {
+    const agent = await server.agent();
+    const [answered, patient, late] = [
+      await server.farmer(),
+      await server.buyer(),
+      await server.farmer(),
+    ];
+    for (const person of [answered, patient, late, patient])
+      await person.post('/support/messages', { text: 'Hello?' });
+    await agent.post(`/support/threads/${answered.id}/messages`, { text: 'Hello' });
+
+    const { items } = await agent.get('/support/threads');
+    expect(items.slice(0, 3).map(({ userId }) => userId)).toEqual([
+      patient.id,
+      late.id,
+      answered.id,
+    ]);
+  });
+
+  test('a long thread comes in pages, and a flood is refused', async () => {
+    const farmer = await server.farmer();
+    for (let count = 1; count <= 60; count++)
+      await farmer.post('/support/messages', { text: String(count) });
+    expect((await farmer.attempt('POST', '/support/messages', { text: '61' })).status).toBe(429);
+
+    const first = await farmer.get('/support/messages');
+    const second = await farmer.get(`/support/messages?cursor=${first.nextCursor}`);
+    expect([...first.items, ...second.items].map(({ text }) => Number(text))).toEqual(
+      Array.from({ length: 60 }, (_, index) => 60 - index),
+    );
+  });
+});
