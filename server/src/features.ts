@@ -1,22 +1,23 @@
 import { accountsFeature } from './accounts/feature';
+import { alertsFeature } from './alerts/feature';
+import { backupFeature } from './backup/feature';
+import { bidsFeature } from './bids/feature';
 import { databaseFeature } from './db/feature';
+import { deletionFeature } from './deletion/feature';
 import { demoFeature } from './demo/feature';
+import { deskFeature } from './desk/feature';
 import { farmFeature } from './farm/feature';
 import type { Feature } from './feature';
 import { liveFeature } from './live/feature';
 import { marketFeature } from './market/feature';
-import { priceFilesFeature } from './price-files/feature';
 import { notificationsFeature } from './notifications/feature';
-import { syncFeature } from './sync/feature';
-import { bidsFeature } from './bids/feature';
-import { deskFeature } from './desk/feature';
-import { salesFeature } from './sales/feature';
 import { offersFeature } from './offers/feature';
-import { strategyFeature } from './strategy/feature';
+import { priceFilesFeature } from './price-files/feature';
+import { salesFeature } from './sales/feature';
 import { simulatorFeature } from './simulator/feature';
-import { alertsFeature } from './alerts/feature';
+import { strategyFeature } from './strategy/feature';
 import { supportFeature } from './support/feature';
-import { deletionFeature } from './deletion/feature';
+import { syncFeature } from './sync/feature';
 
 /** The one place where features meet. Listeners and demo seeds run in this order. */
 export const features: Feature[] = [
@@ -38,4 +39,5 @@ export const features: Feature[] = [
   alertsFeature,
   supportFeature,
   deletionFeature,
+  backupFeature,
 ];

@@ -1,10 +1,10 @@
 import type { AddressInfo } from 'node:net';
 import type { Clock } from '@cropprice/core/dates';
+import type { Logger } from 'pino';
 import { openCallers } from './access/callers';
 import type { Context } from './context';
-import { openEmbedded } from './db/embedded';
-import { lockFolder } from './db/folder-lock';
-import { openPostgres } from './db/postgres';
+import type { Database } from './db/database';
+import { openDatabase } from './db/open';
 import { claimDatabase } from './demo/database-kind';
 import { features } from './features';
 import { buildApp } from './http/app';
@@ -27,19 +27,13 @@ export interface RunningServer {
   close: () => Promise<void>;
 }
 
-type Cleanup = () => void | Promise<void>;
-
-async function openContext(settings: Settings, options: ServerOptions, cleanups: Cleanup[]) {
+async function createContext(
+  settings: Settings,
+  database: Database,
+  log: Logger,
+  options: ServerOptions,
+) {
   const { clock = () => new Date(), print = console.log } = options;
-  const log = createLog(settings);
-  const database = settings.databaseUrl
-    ? await openPostgres(settings.databaseUrl, log)
-    : await openEmbedded(settings.dataDir);
-  cleanups.push(database.close);
-  await claimDatabase(database.db, settings.demo);
-
-  const live = await openLiveHub(database, clock);
-  cleanups.push(live.close);
   const context: Context = {
     settings,
     clock,
@@ -47,8 +41,8 @@ async function openContext(settings: Settings, options: ServerOptions, cleanups:
     print,
     db: database.db,
     database,
-    live,
     callers: await openCallers(database, clock),
+    live: await openLiveHub(database, clock),
     async announce(tx, name, change) {
       for (const feature of features) await feature.on?.[name]?.(tx, change, context);
     },
@@ -65,15 +59,18 @@ export async function startServer(
   settings: Settings,
   options: ServerOptions = {},
 ): Promise<RunningServer> {
-  const cleanups: Cleanup[] = [];
+  const cleanups: (() => void | Promise<void>)[] = [];
   async function close() {
     for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
   }
 
   try {
-    const lock = settings.databaseUrl ? undefined : lockFolder(settings.dataDir);
-    if (lock) cleanups.push(lock.release);
-    const context = await openContext(settings, options, cleanups);
+    const log = createLog(settings);
+    const database = await openDatabase(settings, log);
+    cleanups.push(database.close);
+    await claimDatabase(database.db, settings.demo);
+    const context = await createContext(settings, database, log, options);
+    cleanups.push(context.live.close);
     if (settings.demo) for (const feature of features) await feature.seedDemo?.(context);
 
     const app = await buildApp(context, features);
@@ -83,7 +80,7 @@ export async function startServer(
       throw new OperatorError(`Cannot listen: ${error.message}. Set PORT or HOST to another.`);
     });
     const url = localUrl(app.server.address() as AddressInfo);
-    lock?.advertise(url);
+    database.advertise?.(url);
 
     if (options.runsJobs ?? true) {
       const jobs = features.flatMap((feature) => feature.jobs ?? []);

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { OperatorError } from '../operator-error';
 import { addAccountCommands } from './accounts';
+import { addBackupCommands } from './backup';
 import { addPriceCommands } from './prices';
 import { addServeCommands } from './serve';
 
@@ -10,6 +11,7 @@ const program = new Command('cropprice')
 addServeCommands(program);
 addPriceCommands(program);
 addAccountCommands(program);
+addBackupCommands(program);
 
 try {
   await program.parseAsync();
