@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   oneLine: { height: FIELD_HEIGHT },
   pill: { borderRadius: FIELD_HEIGHT / 2 },
   box: { borderRadius: 16 },
-  lines: { paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
+  lines: { lineHeight: 22, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
 });
