@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
@@ -43,4 +44,24 @@ test.runIf(onPostgres())('after every connection drops, streams are told to catc
   await expect.poll(() => messages.filter(({ type }) => type === 'ready')).toHaveLength(2);
   await farmer.post('/crops', wheat);
   await expect.poll(() => messages).toContainEqual({ type: 'changed', topic: 'crops' });
+});
+
+test.runIf(onPostgres())('connections that die before BEGIN go back to the pool', async () => {
+  const { db, settings } = server.context;
+  const fillPool = () =>
+    Promise.allSettled(
+      Array.from({ length: 10 }, () => db.transaction((tx) => tx.execute(sql`select 1`))),
+    );
+  await fillPool();
+  // Synchronous, so that the pool has not yet heard when it lends them out.
+  const endOthers = `const client = new (require('pg').Client)(process.argv[1]);
+    client.connect().then(() => client.query(process.argv[2])).finally(() => client.end())`;
+  const statement = `select pg_terminate_backend(pid, 5000) from pg_stat_activity
+    where datname = current_database() and pid <> pg_backend_pid()`;
+  execFileSync(process.execPath, ['-e', endOthers, settings.databaseUrl, statement]);
+
+  expect((await fillPool()).map(({ status }) => status)).toContain('rejected');
+  await expect
+    .poll(async () => (await fillPool()).map(({ status }) => status))
+    .not.toContain('rejected');
 });

@@ -6,7 +6,7 @@ import { from as copyFrom } from 'pg-copy-streams';
 import type { Logger } from 'pino';
 import { OperatorError } from '../operator-error';
 import { migrationsFolder } from '../paths';
-import { type Database, drizzleOptions } from './database';
+import { type Database, type Db, drizzleOptions } from './database';
 import { openListener } from './postgres-listener';
 
 const MIGRATION_LOCK = 7_265_001;
@@ -40,22 +40,30 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   pool.on('connect', (client) => client.on('error', dropped));
   const listener = await openListener(config, log);
 
+  // Drizzle would borrow the connection itself, but never gives back one that fails on BEGIN, so
+  // each restart of the database would shrink the pool for good.
+  const sessions = new WeakMap<pg.PoolClient, Db>();
+  async function borrow<Result>(work: (session: Db, client: pg.PoolClient) => Promise<Result>) {
+    const client = await pool.connect();
+    const session = sessions.get(client) ?? drizzle(client, drizzleOptions);
+    sessions.set(client, session);
+    return work(session, client).finally(() => client.release());
+  }
+  const db: Db = drizzle(pool, drizzleOptions);
+  db.transaction = (work, options) => borrow((session) => session.transaction(work, options));
+
   return {
-    db: drizzle(pool, drizzleOptions),
+    db,
     listen: listener.listen,
     onResumed: listener.onResumed,
-    async withCopy(work) {
-      const client = await pool.connect();
-      try {
-        return await drizzle(client, drizzleOptions).transaction((tx) =>
+    withCopy: (work) =>
+      borrow((session, client) =>
+        session.transaction((tx) =>
           work(tx, (target, rows) =>
             pipeline(rows, client.query(copyFrom(`copy ${target} from stdin`))),
           ),
-        );
-      } finally {
-        client.release();
-      }
-    },
+        ),
+      ),
     async close() {
       await listener.close();
       await pool.end();
