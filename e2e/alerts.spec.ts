@@ -1,5 +1,5 @@
-import { addMonths, parisDay, parisMonth } from '@cropprice/core/dates';
 import { currentCampaign } from '@cropprice/core/campaign';
+import { addMonths, parisDay, parisMonth } from '@cropprice/core/dates';
 import { listedMaturities } from '@cropprice/core/market/contracts';
 import type { Page } from '@playwright/test';
 import { publishBid } from '../server/test/advice';

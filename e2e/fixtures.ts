@@ -20,6 +20,7 @@ export const test = base.extend({
   server: [({ postgresUrl }, use) => provideServer('serve', postgresUrl, use), perWorker],
   /** One for this test alone, for tests that depend on every bid or price that is stored. */
   ownServer: ({ postgresUrl }, use) => provideServer('serve', postgresUrl, use),
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
   demo: [({}, use) => provideServer('demo', '', use), perWorker],
 
   /** `open(server, person, {path, language})` gives a page. A script error or a call to another host fails the test. */

@@ -4,8 +4,9 @@ import { readdirSync, rmSync } from 'node:fs';
 import { join, sep } from 'node:path';
 import { root, run } from './run.js';
 
-const { INIT_CWD = '', npm_command: command } = process.env;
-const installsInCheckout = ['ci', 'install'].includes(command) && (INIT_CWD + sep).startsWith(root);
+const installsInCheckout =
+  ['ci', 'install'].includes(process.env.npm_command) &&
+  `${process.env.INIT_CWD}${sep}`.startsWith(root);
 
 if (!installsInCheckout) {
   run('node', ['scripts/build-web.js']);

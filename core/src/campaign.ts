@@ -25,7 +25,7 @@ export const isCampaign = (text: string): boolean =>
 export const addCampaigns = (campaign: Campaign, years: number): Campaign =>
   campaignOfHarvest(harvestYear(campaign) + years);
 
-const campaignFrom = (firstMonth: number, date: Day | Month) =>
+const campaignFrom = (firstMonth: number, date: Day) =>
   campaignOfHarvest(yearOf(date) - (monthNumberOf(date) < firstMonth ? 1 : 0));
 
 export const campaignOfDay = (day: Day): Campaign => campaignFrom(FIRST_MONTH, day);

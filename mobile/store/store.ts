@@ -1,5 +1,5 @@
 import type { Profile } from '@cropprice/core/accounts/schemas';
-import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { configureStore } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { preferencesSlice } from './preferences';
@@ -7,7 +7,11 @@ import { sessionSlice } from './session';
 import { syncSlice } from './sync/slice';
 
 export const store = configureStore({
-  reducer: combineSlices(sessionSlice, preferencesSlice, syncSlice),
+  reducer: {
+    session: sessionSlice.reducer,
+    preferences: preferencesSlice.reducer,
+    sync: syncSlice.reducer,
+  },
   // These development checks walk every stored sale on every action.
   middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
 });

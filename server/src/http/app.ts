@@ -3,7 +3,7 @@ import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { sql } from 'drizzle-orm';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { guardRoutes, rateLimitKey } from '../access/guard';
 import type { Context } from '../context';
@@ -45,7 +45,7 @@ function acceptEmptyJson(app: FastifyInstance) {
 
 export async function buildApp(context: Context, features: Feature[]): Promise<FastifyInstance> {
   const app = Fastify({
-    loggerInstance: context.log as FastifyBaseLogger,
+    loggerInstance: context.log,
     trustProxy: context.settings.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: handleError,
