@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProxyRemark, Remark } from './Remark';
 import type { Selection } from './selection';
+import { useGradeName } from './useGradeName';
 import type { PriceChart } from './usePriceChart';
 import type { PriceHistory } from './usePriceHistory';
 import { useLineName } from './useSeriesName';
@@ -47,6 +48,8 @@ export function ChartNotes({ selection, prices, chart, onMaturity }: Props) {
   const { t } = useTranslation('market');
   const format = useFormat();
   const lineName = useLineName(selection.cropType);
+  const { physical, futures } = selection;
+  const grade = useGradeName()(physical.latest);
   const { range, from, to, shown, physicalPrice } = prices;
   const drawn = shown.filter(({ points }) => points.length > 0);
 
@@ -56,16 +59,25 @@ export function ChartNotes({ selection, prices, chart, onMaturity }: Props) {
   const unsettled = drawn.some(({ points }) =>
     points.some(({ kind, day }) => kind === 'trade' && day < to),
   );
+  // After 18:30 the last trade, above the chart, parts from the settlement that ends the line.
+  const end = drawn.find(({ series }) => series === futures)?.points.at(-1);
+  const tradedOn =
+    range !== '1D' && end && futures?.latest && toEuros(end.cents) !== futures.latest.priceEurT;
 
   return (
     <View className="gap-1 px-1">
       <Legend chart={chart} />
       {range === '1D' && <Remark>{t('remark.session', { day: format.day(to) })}</Remark>}
       {(physicalPrice ?? drawn.find(({ series }) => series.market === 'physical')) && (
-        <Remark>{t('remark.farmGate', { place: selection.physical.series })}</Remark>
+        <Remark>
+          {t('remark.farmGate', {
+            place: grade ? `${physical.series} (${grade})` : physical.series,
+          })}
+        </Remark>
       )}
       <ProxyRemark selection={selection} />
       {!!chart.dividers?.length && <Remark>▲ {t('remark.rolls')}</Remark>}
+      {tradedOn && end.kind === 'settlement' && <Remark>{t('remark.settlements')}</Remark>}
       {unsettled && <Remark>{t('remark.unsettled')}</Remark>}
       {young.map(({ series, firstDay }) => (
         <Remark key={series.market}>

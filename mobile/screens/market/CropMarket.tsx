@@ -5,7 +5,7 @@ import type { MarketOverview } from '@cropprice/core/market/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FiveYearCard } from './FiveYearCard';
+import { FiveYearRange, FiveYearVerdict } from './FiveYears';
 import { InsightLinks } from './insights/InsightLinks';
 import { PriceHistorySection } from './PriceHistorySection';
 import { pricesOf } from './queries';
@@ -41,11 +41,12 @@ export function CropMarket({ overview, cropType, campaign, own }: Props) {
   }
   return (
     <>
-      <View className="gap-2">
+      <View className="gap-1">
         {quotes}
+        <FiveYearVerdict selection={selection} />
         <PriceHistorySection {...{ selection, own, range, onMaturity }} onRange={setRange} />
       </View>
-      <FiveYearCard selection={selection} />
+      <FiveYearRange selection={selection} />
       <InsightLinks overview={overview} cropType={cropType} />
     </>
   );

@@ -1,12 +1,12 @@
 import { referencePlaces } from '@cropprice/core/market/places';
 import { defaultPlaceOf } from '@cropprice/core/market/reference';
 import type { CropPrices } from '@cropprice/core/market/schemas';
-import { priceGrades } from '@cropprice/core/prices/series';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionPrice } from './OptionPrice';
 import { marketColors } from './selection';
 import { SeriesPill } from './SeriesPill';
+import { useGradeName } from './useGradeName';
 import { usePlaces } from './usePlaces';
 import { useFormat } from '@/i18n/format';
 import { useProfile } from '@/store/store';
@@ -22,21 +22,17 @@ interface Props {
 export function PlacePill({ prices, place, lead }: Props) {
   const { t } = useTranslation('market');
   const format = useFormat();
+  const gradeName = useGradeName();
   const { choosePlace } = usePlaces();
   const [open, setOpen] = useState(false);
   const nearest = defaultPlaceOf(prices, useProfile().region);
   const priced = new Map(prices.places.map((latest) => [latest.series, latest]));
 
-  function gradeAt(name: string) {
-    const grade = priceGrades.find((each) => each === priced.get(name)?.grade);
-    return grade && grade !== 'standard' ? t(`grade.${grade}`) : undefined;
-  }
-
   function optionOf(name: string) {
     const latest = priced.get(name);
     const details = [
       latest && format.shortDay(latest.day),
-      gradeAt(name),
+      gradeName(latest),
       name === nearest && t('place.nearest'),
     ];
     return {
@@ -51,7 +47,7 @@ export function PlacePill({ prices, place, lead }: Props) {
     <>
       <SeriesPill
         label={t('place.title')}
-        caption={gradeAt(place) ?? t('market.physical')}
+        caption={t('market.physical')}
         name={place}
         look={{ color: marketColors.physical, lead }}
         onPress={() => setOpen(true)}

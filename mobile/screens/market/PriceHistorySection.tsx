@@ -81,12 +81,10 @@ export function PriceHistorySection({ selection, own, range: chosen, onRange, on
       </View>
       <View className="flex-row items-center">
         <RangePicker ranges={ranges} value={range} onChange={onRange} />
-        {chart && query.data && (
-          <>
-            <TableButton content={chart} />
-            <ShareButton selection={selection} prices={query.data} />
-          </>
-        )}
+        <View className="w-24 flex-row">
+          {chart && <TableButton content={chart} />}
+          {chart && query.data && <ShareButton selection={selection} prices={query.data} />}
+        </View>
       </View>
       {chart && query.data && (
         <ChartNotes

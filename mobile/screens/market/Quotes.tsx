@@ -8,6 +8,7 @@ import { PlacePill } from './PlacePill';
 import { pricesOf, useMaturities } from './queries';
 import { marketColors, type QuotedSeries, type Selection, type Series } from './selection';
 import { SeriesPill } from './SeriesPill';
+import { useGradeName } from './useGradeName';
 import { usePriceAge } from './usePriceAge';
 import { useSeriesName } from './useSeriesName';
 import { useFormat } from '@/i18n/format';
@@ -22,12 +23,16 @@ interface Priced {
 
 function Status({ series, latest }: Priced) {
   const { t } = useTranslation('market');
+  const grade = useGradeName()(latest);
   const { label, tone, updated } = usePriceAge(series, latest);
   return (
     <View className="shrink flex-row items-center gap-2">
       {!!label && <Chip label={label} tone={tone} />}
       <Text variant="caption" color="muted" className="shrink">
-        {t(series.market === 'futures' ? 'updated' : 'priceOf', { time: updated, day: updated })}
+        {series.market === 'futures'
+          ? t('updated', { time: updated })
+          : t('priceOf', { day: updated })}
+        {!!grade && ` · ${grade}`}
       </Text>
     </View>
   );
@@ -88,7 +93,7 @@ interface Props {
 
 /** The futures and the physical price side by side, the crop's own first, and how fresh that is. */
 export function Quotes({ overview, selection, onMaturity }: Props) {
-  const { t } = useTranslation(['market', 'common']);
+  const { t } = useTranslation('market');
   const seriesName = useSeriesName();
   const [picking, setPicking] = useState(false);
   const { cropType, today, futures: chosen, physical } = selection;
@@ -108,7 +113,7 @@ export function Quotes({ overview, selection, onMaturity }: Props) {
           caption={
             futures.cropType === cropType
               ? t('market.futures')
-              : t('market.proxy', { crop: t(`common:crop.${futures.cropType}`) })
+              : t('market.proxy', { context: futures.cropType })
           }
           name={seriesName(futures)}
           look={{ color: marketColors.futures, lead: futuresLead }}

@@ -39,7 +39,8 @@ function Curve({ line, frame, signed }: { line: Line; frame: Frame; signed?: boo
 }
 
 /** The lead line's high above its peak, and its low under its trough. */
-function Extremes<P extends Point>({ frame, wording }: DrawingProps<P>) {
+function Extremes<P extends Point>({ content, frame, wording }: DrawingProps<P>) {
+  const color = content.lines.find(({ lead }) => lead)?.color ?? 'body';
   const { extremes, x, y, right, fontSize } = frame;
   if (!extremes || extremes.high === extremes.low) return null;
 
@@ -55,10 +56,10 @@ function Extremes<P extends Point>({ frame, wording }: DrawingProps<P>) {
     return (
       <Fragment key={isLow}>
         {/* A white outline keeps it readable over another line. */}
-        <Text {...props} stroke={colors.page} strokeWidth={3} strokeLinejoin="round">
+        <Text {...props} stroke={colors.page} strokeWidth={4} strokeLinejoin="round">
           {text}
         </Text>
-        <Text {...props} fill={colors.body}>
+        <Text {...props} fill={colors[color]}>
           {text}
         </Text>
       </Fragment>
@@ -79,7 +80,7 @@ export function Plot<P extends Point>(props: DrawingProps<P>) {
       {dividers.length > 0 && (
         <Path
           testID="chart-dividers"
-          d={dividers.map((time) => arrowAt(x(time), bottom - 6, -1)).join('')}
+          d={dividers.map((time) => arrowAt(x(time), bottom + 1, -1)).join('')}
           fill={colors.muted}
         />
       )}

@@ -11,7 +11,7 @@ import { useFormat } from '@/i18n/format';
 
 /** Rows come by the page: a screen reader cannot reach those that a virtual list leaves out. */
 const PAGE = 50;
-const COLUMN_WIDTH = 100;
+const COLUMN_WIDTH = { usual: 100, compact: 58 };
 
 interface Props<P extends Point> {
   content: ChartContent<P>;
@@ -27,7 +27,11 @@ export function ValuesTable<P extends Point>({ content, oldestFirst, onClose }: 
   const [count, setCount] = useState(PAGE);
   const lines = content.lines.filter(({ points }) => points.length > 0);
   const times = oldestFirst ? reader.stops : [...reader.stops].reverse();
-  const column = { flex: 1, minWidth: COLUMN_WIDTH * useWindowDimensions().fontScale };
+  const { fontScale } = useWindowDimensions();
+  const column = {
+    flex: 1,
+    minWidth: COLUMN_WIDTH[content.compact ? 'compact' : 'usual'] * fontScale,
+  };
 
   function renderRow(time: number) {
     const description = wording.describe(time, reader.readAt(time));

@@ -57,7 +57,7 @@ export function frameOf(
     textWidth(priceText(cents), size.fontSize),
   );
   const right = Math.round(size.width - Math.max(...widths) - TAG_PADDING);
-  const bottom = Math.round(size.height - size.fontSize * 1.75);
+  const bottom = Math.round(size.height - size.fontSize * 1.9);
   const labelRoom = size.fontSize * 1.6;
   const domain = priceDomain(signed ? [0, ...prices] : prices, levelPrices);
   const heights: Interval = [bottom - labelRoom, labelRoom];

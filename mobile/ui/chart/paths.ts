@@ -31,7 +31,7 @@ export const diamondAt = (x: number, y: number, r = DIAMOND_RADIUS) =>
 
 /** A small triangle whose tip is at the given place, pointing up (-1) or down (1). */
 export const arrowAt = (x: number, y: number, direction: number) =>
-  `M${tenths(x)} ${tenths(y)}l4 ${-6 * direction}h-8z`;
+  `M${tenths(x)} ${tenths(y)}l3.5 ${-5 * direction}h-7z`;
 
 export const runsOf = <P extends Point>({ shape = 'line', points }: Line<P>) =>
   shape === 'line' ? splitAtGaps(points) : [points];

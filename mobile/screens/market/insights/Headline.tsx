@@ -12,9 +12,7 @@ export function Headline({
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1 gap-1">
-        <Text variant="heading" tabular>
-          {text}
-        </Text>
+        <Text variant="heading">{text}</Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text variant="caption" color="muted" className="shrink">
             {note}
