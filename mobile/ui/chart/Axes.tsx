@@ -1,5 +1,4 @@
-import { Fragment } from 'react';
-import { Path, Rect, Text } from 'react-native-svg';
+import { G, Path, Rect, Text } from 'react-native-svg';
 import { colors, fonts } from '../theme';
 import type { Frame } from './frame';
 import { placePriceTicks, placeTags, placeTimeTicks, tagHeight } from './labels';
@@ -24,9 +23,7 @@ export function Axes<P extends Point>({ content, frame, wording }: DrawingProps<
   const tags = placeTags(content, frame);
   const priceTicks = placePriceTicks(frame, tags);
   const whole = priceTicks.every(({ cents }) => cents % 100 === 0);
-  const axisX = (right + width) / 2;
-  const text = { fontSize, textAnchor: 'middle' } as const;
-  const tickText = { ...text, fontFamily: fonts.regular, fill: colors.muted };
+  const onAxis = (y: number) => ({ x: (right + width) / 2, y: y + fontSize * BASELINE });
 
   return (
     <>
@@ -35,42 +32,42 @@ export function Axes<P extends Point>({ content, frame, wording }: DrawingProps<
         stroke={colors.line}
       />
       {content.signed && <Path d={rule(frame.y(0), right)} stroke={colors.muted} />}
-      {priceTicks.map(
-        ({ cents, y, labelled }) =>
-          labelled && (
-            <Text key={cents} {...tickText} x={axisX} y={y + fontSize * BASELINE}>
-              {wording.priceTick(cents, whole)}
-            </Text>
-          ),
-      )}
-      {placeTimeTicks(content, frame, wording.timeTick).map(({ label, x }) => (
-        <Text key={x} {...tickText} x={x} y={height - fontSize * BASELINE}>
-          {label}
-        </Text>
-      ))}
+      {/* Set once for the group: a font on each label costs a style each. */}
+      <G fontFamily={fonts.regular} fontSize={fontSize} textAnchor="middle" fill={colors.muted}>
+        {priceTicks.map(
+          ({ cents, y, labelled }) =>
+            labelled && (
+              <Text key={cents} {...onAxis(y)}>
+                {wording.priceTick(cents, whole)}
+              </Text>
+            ),
+        )}
+        {placeTimeTicks(content, frame, wording.timeTick).map(({ label, x }) => (
+          <Text key={x} x={x} y={height - fontSize * BASELINE}>
+            {label}
+          </Text>
+        ))}
+      </G>
       {tags.map(({ cents, color, y, beyond }) => (
-        <Fragment key={y}>
+        <G
+          key={y}
+          fontFamily={fonts.semibold}
+          fontSize={fontSize}
+          textAnchor="middle"
+          fill={colors[color]}
+        >
           <Rect
             x={right}
             y={y - tagHeight(frame) / 2}
             width={width - right}
             height={tagHeight(frame)}
             rx={4}
-            fill={colors[color]}
           />
-          {beyond !== 0 && (
-            <Path d={arrowAt(right - 7, y + 3 * beyond, beyond)} fill={colors[color]} />
-          )}
-          <Text
-            {...text}
-            x={axisX}
-            y={y + fontSize * BASELINE}
-            fontFamily={fonts.semibold}
-            fill={colors.page}
-          >
+          {beyond !== 0 && <Path d={arrowAt(right - 7, y + 3 * beyond, beyond)} />}
+          <Text {...onAxis(y)} fill={colors.page}>
             {wording.price(cents)}
           </Text>
-        </Fragment>
+        </G>
       ))}
     </>
   );
