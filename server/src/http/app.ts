@@ -3,7 +3,7 @@ import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { sql } from 'drizzle-orm';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { guardRoutes, rateLimitKey } from '../access/guard';
 import type { Context } from '../context';
@@ -44,8 +44,9 @@ function acceptEmptyJson(app: FastifyInstance) {
 }
 
 export async function buildApp(context: Context, features: Feature[]): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = context.log;
   const app = Fastify({
-    loggerInstance: context.log,
+    loggerInstance,
     trustProxy: context.settings.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: handleError,
