@@ -5,26 +5,33 @@ import { useTranslation } from 'react-i18next';
 import { NotificationList } from '../notifications/NotificationList';
 import { useUnreadCount } from '../notifications/useUnreadCount';
 import { AlertList } from './AlertList';
-import type { FarmerTabs } from '@/app/navigation';
+import { type FarmerTabs, useFarmerNavigation } from '@/app/navigation';
 import { onLiveTopic } from '@/services/live';
 import { refreshAfter } from '@/services/query-client';
 import { Header } from '@/ui/Header';
+import { IconButton } from '@/ui/IconButton';
 import { OfflineBanner } from '@/ui/OfflineBanner';
 import { Screen } from '@/ui/Screen';
 import { Tabs } from '@/ui/Tabs';
 
 export function AlertsScreen() {
   const { t } = useTranslation(['alerts', 'common']);
-  const navigation = useNavigation<BottomTabNavigationProp<FarmerTabs>>();
+  const navigation = useFarmerNavigation();
+  const tabNavigation = useNavigation<BottomTabNavigationProp<FarmerTabs>>();
   const unread = useUnreadCount();
   // Whoever taps the bell while it has a badge wants to see what came.
   const [tab, setTab] = useState(unread > 0 ? 'received' : 'alerts');
   useEffect(
-    () => navigation.addListener('tabPress', () => unread > 0 && setTab('received')),
-    [navigation, unread],
+    () => tabNavigation.addListener('tabPress', () => unread > 0 && setTab('received')),
+    [tabNavigation, unread],
   );
   // A notification means that an alert has a new last-fired time.
   useEffect(() => onLiveTopic('notifications', () => void refreshAfter({ topic: 'alerts' })), []);
+
+  function add() {
+    setTab('alerts');
+    navigation.navigate('NewAlert');
+  }
 
   const tabs = [
     { value: 'alerts', label: t('tab.alerts') },
@@ -32,10 +39,15 @@ export function AlertsScreen() {
   ];
   return (
     <Screen>
-      <Header title={t('common:tab.alerts')} back={false} />
+      {/* In the header, since a floating button would cover the switches. */}
+      <Header
+        title={t('common:tab.alerts')}
+        back={false}
+        action={<IconButton icon="plus" label={t('form.new')} onPress={add} />}
+      />
       <Tabs tabs={tabs} value={tab} onChange={setTab} />
       <OfflineBanner />
-      {tab === 'alerts' ? <AlertList /> : <NotificationList />}
+      {tab === 'alerts' ? <AlertList onAdd={add} /> : <NotificationList />}
     </Screen>
   );
 }

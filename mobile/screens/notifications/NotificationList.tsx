@@ -6,7 +6,6 @@ import { NotificationRow } from './NotificationRow';
 import { PermissionBanner } from './PermissionBanner';
 import { markRead, sendTestNotification, useNotifications } from './queries';
 import { useUnreadCount } from './useUnreadCount';
-import { askPushPermission } from '@/services/push/permission';
 import { Button } from '@/ui/Button';
 import { DemoChip } from '@/ui/DemoChip';
 import { EmptyState } from '@/ui/EmptyState';
@@ -18,11 +17,11 @@ function ListActions() {
   const { t } = useTranslation('alerts');
   const unreadCount = useUnreadCount();
   const test = useMutation({
-    mutationFn: () => askPushPermission().then(sendTestNotification),
+    mutationFn: sendTestNotification,
     onError: showError,
   });
   return (
-    <View className="gap-1 pt-3">
+    <View className="gap-2 pt-3">
       <DemoChip />
       <PermissionBanner />
       <View className="-mx-4 flex-row flex-wrap justify-between">
