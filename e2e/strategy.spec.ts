@@ -23,6 +23,9 @@ test('acceptance check 4: shares that do not total 100 block saving', async ({ s
   expect((await farmer.get('/strategies')).items).toEqual([]);
   await expectAccessible(page);
 
+  await field(page, 'Tranche 3').fill('0');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'A share must be above 0 and at most 100')).toBeVisible();
   await field(page, 'Tranche 3').fill('20');
   await expect(shown(page, 'Shares must total 100')).toBeHidden();
   await button(page, 'Save').click();

@@ -18,7 +18,7 @@ export const alertTypes = [
 export type AlertType = (typeof alertTypes)[number];
 
 const settings = ['cropType', 'maturity', 'buyerId', 'threshold'] as const;
-export type AlertSetting = (typeof settings)[number];
+type AlertSetting = (typeof settings)[number];
 type Needs = Partial<Record<AlertSetting, 'required' | 'optional'>>;
 
 const ofPriceAlerts: Needs = { cropType: 'required', maturity: 'optional', threshold: 'required' };

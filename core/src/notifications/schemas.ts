@@ -79,7 +79,7 @@ export type News = z.infer<
 >;
 
 const envelope = { id: z.string(), createdAt: z.string(), read: z.boolean() };
-export const notificationSchema = z.discriminatedUnion('type', [
+const notificationSchema = z.discriminatedUnion('type', [
   priceNews.extend(envelope),
   bidNews.extend(envelope),
   trancheNews.extend(envelope),

@@ -52,7 +52,7 @@ export function proposePlan(limits: FarmLimits): Plan {
   };
 }
 
-export type PlanWarning = 'storage' | 'cash';
+type PlanWarning = 'storage' | 'cash';
 
 /** The limits that a plan breaks. It can be saved all the same. */
 export function planWarnings(limits: FarmLimits, plan: Omit<Plan, 'windowStart'>): PlanWarning[] {

@@ -24,7 +24,10 @@ export const strategyRules = <Typed>(
         .array(share, requiredOr('tranche_count'))
         .min(1, problem('tranche_count'))
         .max(MAX_TRANCHES, problem('tranche_count'))
-        .refine((shares) => sum(shares.map(toShare)) === WHOLE_CROP, problem('shares_total')),
+        .refine((shares) => sum(shares.map(toShare)) === WHOLE_CROP, {
+          ...problem('shares_total'),
+          when: ({ issues }) => issues.length === 0,
+        }),
     })
     .refine(({ windowStart, windowEnd }) => windowStart <= windowEnd, {
       path: ['windowEnd'],

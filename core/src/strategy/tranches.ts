@@ -1,7 +1,7 @@
 import { type Cents, type Kilograms, roundHalfUp } from '../amounts';
 
 /** A part of the crop in hundredths of a percent. */
-export type Share = number;
+type Share = number;
 export const WHOLE_CROP: Share = 10_000;
 export const toShare = (percent: number): Share => roundHalfUp(percent * 100);
 export const toPercent = (share: Share): number => share / 100;

@@ -8,9 +8,9 @@ import { strategyRoutes } from '../strategy/routes';
 import { StrategyTab } from '../strategy/StrategyTab';
 import { AlertsScreen } from './AlertsScreen';
 import { alertRoutes } from './routes';
-import { deviceStorage } from '@/services/storage';
 import { pushChannel } from '@/services/push/push-channel';
 import { usePush } from '@/services/push/usePush';
+import { deviceStorage } from '@/services/storage';
 import { renderScreen, server, signInAs } from '@/test/render';
 import { Text } from '@/ui/Text';
 
@@ -92,6 +92,7 @@ test('the tap that started the app opens the screen that it is about', async () 
   const routes = { Offer: { path: 'offer', screen: ({ offerId }) => <Text>{offerId}</Text> } };
   await renderScreen(<Home />, { as: await server.farmer(), routes });
   expect(await screen.findByText('the offer')).toBeOnTheScreen();
+  await act(pushChannel.register);
 });
 
 test('a strategy is proposed from the storage and the cash date, and warns when it breaks them', async () => {
@@ -125,7 +126,10 @@ const offer = { cropType: 'corn', tonnes: 20, priceEurT: 200 };
 const bid = { buyerName: 'Épi', site: 'Voves', deliveryMonth: '2027-04', netPriceEurT: 207 };
 
 test.each([
-  [{ ...quoted, type: 'priceAbove', thresholdEurT: 185 }, '185 €/t (échéance Mars 2027)'],
+  [
+    { ...quoted, type: 'priceAbove', thresholdEurT: 185 },
+    '185 €/t est atteint (échéance Mars 2027)',
+  ],
   [{ ...quoted, type: 'priceBelow', thresholdEurT: 190, series: 'front' }, 'première échéance'],
   [{ ...quoted, type: 'wait', targetPriceEurT: 200 }, 'objectif de 200 €/t'],
   [{ ...bid, type: 'buyerBid', cropType: 'wheat', bidCount: 3 }, 'meilleur de 3'],

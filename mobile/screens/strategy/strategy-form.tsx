@@ -58,7 +58,7 @@ function ShareFields({ limits }: { limits: FarmLimits }) {
 
   // The form checks again only the field that changed, and the total belongs to none of them.
   const allTyped = typed.join(' ');
-  useEffect(() => void (isSubmitted && trigger('sharesPct')), [allTyped, isSubmitted, trigger]);
+  useEffect(() => void (isSubmitted && trigger()), [allTyped, isSubmitted, trigger]);
 
   function split(count: number) {
     if (count === typed.length) return;
@@ -81,7 +81,7 @@ function ShareFields({ limits }: { limits: FarmLimits }) {
       </Field>
       <View className="flex-row flex-wrap gap-3">
         {typed.map((_, index) => (
-          <View key={`${index} of ${typed.length}`} className="min-w-24 grow basis-[30%]">
+          <View key={`${index} of ${typed.length}`} className="min-w-32 grow basis-[40%]">
             <NumberField
               control={control}
               name={`sharesPct.${index}`}
