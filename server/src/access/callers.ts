@@ -30,18 +30,22 @@ const REMEMBER_MS = 30_000;
 
 /** Remembers tokens briefly, which saves a query on nearly every request. */
 export async function openCallers(database: Database, clock: Clock): Promise<Callers> {
-  const known = new LRUCache<string, Caller>({ max: 50_000, ttl: REMEMBER_MS });
-  // These users are read afresh until anything remembered about them has lapsed.
-  const changed = new LRUCache<string, true>({ ttl: 2 * REMEMBER_MS, ttlAutopurge: true });
+  const known = new LRUCache<string, { caller: Caller; readAt: number }>({
+    max: 50_000,
+    ttl: REMEMBER_MS,
+  });
+  // What was read before a user's last change is void. Until that change commits, everything is.
+  const changedAt = new LRUCache<string, number>({ ttl: 2 * REMEMBER_MS, ttlAutopurge: true });
   const listeners: ((userId: string) => void)[] = [];
 
   await database.listen(CHANNEL, (userId) => {
-    changed.set(userId, true);
+    changedAt.set(userId, performance.now());
     for (const listener of listeners) listener(userId);
   });
   database.onResumed(() => known.clear());
 
   async function lookUp(tokenHash: string): Promise<Caller | undefined> {
+    const readAt = performance.now();
     const [caller] = await database.db
       .select({
         id: profiles.id,
@@ -57,7 +61,7 @@ export async function openCallers(database: Database, clock: Clock): Promise<Cal
       .innerJoin(profiles, eq(profiles.id, sessions.userId))
       .leftJoin(buyers, eq(buyers.profileId, profiles.id))
       .where(eq(accessTokens.hash, tokenHash));
-    known.set(tokenHash, caller?.role ? caller : undefined);
+    known.set(tokenHash, caller && { caller, readAt });
     return caller;
   }
 
@@ -65,12 +69,12 @@ export async function openCallers(database: Database, clock: Clock): Promise<Cal
     async identify(token) {
       const tokenHash = hashSecret(token);
       const remembered = known.get(tokenHash);
-      const caller =
-        remembered && !changed.has(remembered.id) ? remembered : await lookUp(tokenHash);
+      const holds = remembered && remembered.readAt > (changedAt.get(remembered.caller.id) ?? 0);
+      const caller = holds ? remembered.caller : await lookUp(tokenHash);
       return caller && caller.tokenExpiresAt > clock() ? caller : undefined;
     },
     async forget(tx, userId) {
-      changed.set(userId, true);
+      changedAt.set(userId, Infinity);
       await notify(tx, CHANNEL, userId);
     },
     onForgotten: (listener) => void listeners.push(listener),
