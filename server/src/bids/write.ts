@@ -19,13 +19,13 @@ export interface BidWrites {
 export const lockDesk = (tx: Db, buyerId: string) => takeTurn(tx, `bids of ${buyerId}`);
 
 const fields = Object.keys(getTableColumns(bids)) as (keyof BidRow)[];
-const columnNames = fields.map(toSnakeCase);
-const overwrite = sql.raw(columnNames.map((name) => `${name} = excluded.${name}`).join(', '));
+const columns = fields.map((field) => ({ field, name: toSnakeCase(field) }));
+const overwrite = sql.raw(columns.map(({ name }) => `${name} = excluded.${name}`).join(', '));
 
 // The rows travel as one JSON parameter, so a sheet of any length is one statement.
 async function upsert(tx: Db, rows: BidRow[]): Promise<void> {
   const records = rows.map((row) =>
-    Object.fromEntries(fields.map((field, index) => [columnNames[index], row[field]])),
+    Object.fromEntries(columns.map(({ field, name }) => [name, row[field]] as const)),
   );
   await tx.execute(sql`
     insert into ${bids}
