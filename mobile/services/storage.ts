@@ -32,6 +32,24 @@ function storageUnder(prefix: string) {
 export type Storage = ReturnType<typeof storageUnder>;
 
 export const deviceStorage = storageUnder('device/');
-export const accountStorage = (accountId: string) => storageUnder(`account/${accountId}/`);
+const accountPrefix = (accountId: string) => `account/${accountId}/`;
+export const accountStorage = (accountId: string) => storageUnder(accountPrefix(accountId));
+
+/** An account's storage as text, many keys at a time. */
+export function accountBulkStorage(accountId: string) {
+  const prefix = accountPrefix(accountId);
+  const full = (key: string) => prefix + key;
+  const own = (key: string) => key.slice(prefix.length);
+  return {
+    getAllKeys: async () =>
+      (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)).map(own),
+    multiGet: async (keys: string[]) =>
+      (await AsyncStorage.multiGet(keys.map(full))).map(([key, text]) => [own(key), text] as const),
+    multiSet: (pairs: [string, string][]) =>
+      AsyncStorage.multiSet(pairs.map(([key, text]) => [full(key), text])),
+    multiRemove: (keys: string[]) => AsyncStorage.multiRemove(keys.map(full)),
+  };
+}
+
 /** Copies of server data, which can be dropped at any time. */
 export const cacheStorage = storageUnder('cache/');

@@ -18,3 +18,12 @@ export function beats(edit: Version, stored: Version | undefined): boolean {
 /** The stamp of an edit made now. It follows the version that it replaces, however slow the clock. */
 export const stampAfter = (now: number, replaced: number | undefined): number =>
   replaced === undefined ? now : Math.max(now, replaced + 1);
+
+/**
+ * What to add to a device's clock to get the server's. The server read its clock at some time
+ * between `sentAt` and `receivedAt`, so the offset moves only as far as that proves it wrong.
+ */
+export const correctedOffset = (
+  offset: number,
+  { sentAt, serverTime, receivedAt }: Record<'sentAt' | 'serverTime' | 'receivedAt', number>,
+): number => Math.min(Math.max(offset, serverTime - receivedAt), serverTime - sentAt);
