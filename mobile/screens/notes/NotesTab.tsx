@@ -1,5 +1,26 @@
 import type { Crop } from '@cropprice/core/farm/schemas';
+import { useTranslation } from 'react-i18next';
+import { RecordList } from '../sales/RecordList';
+import { NoteRow } from './NoteRow';
+import { useNotes } from './queries';
+import { useFarmerNavigation } from '@/app/navigation';
+import { EmptyState } from '@/ui/EmptyState';
+import { AddButton } from '@/ui/IconButton';
 
-export function NotesTab(_: { crop: Crop }) {
-  return null;
+export function NotesTab({ crop }: { crop: Crop }) {
+  const { t } = useTranslation('sales');
+  const navigation = useFarmerNavigation();
+  return (
+    <>
+      <RecordList
+        items={useNotes().filter(({ cropId }) => cropId === crop.id)}
+        row={(note) => <NoteRow note={note} />}
+        empty={<EmptyState picture="notes" message={t('note.empty')} />}
+      />
+      <AddButton
+        label={t('note.add')}
+        onPress={() => navigation.navigate('NewNote', { cropId: crop.id })}
+      />
+    </>
+  );
 }

@@ -1,0 +1,29 @@
+import { SyncMark } from '../sales/SyncMark';
+import type { LinkedNote } from './queries';
+import { useSaleLabel } from './useSaleLabel';
+import { useFarmerNavigation } from '@/app/navigation';
+import { useFormat } from '@/i18n/format';
+import { Chip } from '@/ui/Chip';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+
+export function NoteRow({ note }: { note: LinkedNote }) {
+  const navigation = useFarmerNavigation();
+  const format = useFormat();
+  const saleLabel = useSaleLabel();
+
+  return (
+    <Touchable
+      testID="note-row"
+      className="gap-1.5 border-b border-line py-3"
+      onPress={() => navigation.navigate('EditNote', { noteId: note.id })}
+    >
+      <Text variant="caption" color="muted">
+        {format.moment(note.updatedAt)}
+      </Text>
+      <Text numberOfLines={4}>{note.text}</Text>
+      {note.sale && <Chip tone="teal" icon="link" label={saleLabel(note.sale)} />}
+      <SyncMark record={note} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { LocalSale } from './queries';
+import { SyncMark } from './SyncMark';
+import { useFarmerNavigation } from '@/app/navigation';
+import { useFormat } from '@/i18n/format';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+
+export function SaleRow({ sale }: { sale: LocalSale }) {
+  const { t } = useTranslation('sales');
+  const navigation = useFarmerNavigation();
+  const format = useFormat();
+
+  return (
+    <Touchable
+      testID="sale-row"
+      className="gap-1.5 border-b border-line py-3"
+      onPress={() => navigation.navigate('EditSale', { saleId: sale.id })}
+    >
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <Text variant="heading" numberOfLines={2}>
+            {sale.buyerName}
+          </Text>
+          <Text variant="small" color="muted">
+            {`${format.day(sale.date)} · ${t(`channel.${sale.channel}`)}`}
+          </Text>
+        </View>
+        <View className="max-w-[55%] items-end">
+          <Text variant="heading" tabular>
+            {format.pricePerTonne(sale.priceEurT)}
+          </Text>
+          <Text variant="small" color="muted" tabular>
+            {format.tonnes(sale.tonnes)}
+          </Text>
+        </View>
+      </View>
+      <SyncMark record={sale} />
+    </Touchable>
+  );
+}
