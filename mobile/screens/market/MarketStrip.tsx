@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Rect } from 'react-native-svg';
 import { Change } from './Change';
+import { PriceAge } from './PriceAge';
 import { useOverview } from './queries';
 import { selectSeries, type Series } from './selection';
 import { useCropOrder } from './useCropOrder';
 import { useFetchAhead } from './useFetchAhead';
 import { usePlaces } from './usePlaces';
-import { usePriceAge } from './usePriceAge';
 import { useSeriesName } from './useSeriesName';
 import { useFarmerNavigation } from '@/app/navigation';
 import { useFormat } from '@/i18n/format';
@@ -31,7 +31,6 @@ function PriceCard({ series, latest }: { series: Series; latest: LatestPrice }) 
   const format = useFormat();
   const seriesName = useSeriesName();
   const { cropType } = series;
-  const { when, label, late } = usePriceAge(series, latest);
 
   return (
     <Touchable
@@ -55,9 +54,7 @@ function PriceCard({ series, latest }: { series: Series; latest: LatestPrice }) 
         </Text>
         <View className="flex-row items-center justify-between gap-2">
           <Change eurT={latest.changeEurT} small />
-          <Text variant="caption" color={late ? 'amber' : 'muted'}>
-            {late ? `${when} · ${label}` : when}
-          </Text>
+          <PriceAge series={series} latest={latest} />
         </View>
       </View>
     </Touchable>

@@ -64,10 +64,12 @@ function NothingInRange({
 export function PriceHistorySection({ selection, own, range: chosen, onRange, onMaturity }: Props) {
   const { range, ranges, query } = usePriceHistory(selection, chosen);
   const chart = usePriceChart(selection, query.data, own);
+  // The buttons' room is kept while a range loads, so that the ranges stay under the finger.
+  const loading = !query.data && query.isFetching;
   const height = useChartHeight();
 
   return (
-    <View className="gap-2">
+    <View className="gap-2 pt-1">
       <View style={{ minHeight: height }}>
         <QueryView query={query} placeholder={<ChartPlaceholder />}>
           {(prices) =>
@@ -81,7 +83,7 @@ export function PriceHistorySection({ selection, own, range: chosen, onRange, on
       </View>
       <View className="flex-row items-center">
         <RangePicker ranges={ranges} value={range} onChange={onRange} />
-        <View className="w-24 flex-row">
+        <View className={`flex-row ${loading ? 'w-24' : ''}`}>
           {chart && <TableButton content={chart} />}
           {chart && query.data && <ShareButton selection={selection} prices={query.data} />}
         </View>

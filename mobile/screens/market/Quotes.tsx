@@ -1,51 +1,18 @@
-import type { LatestPrice, MarketOverview } from '@cropprice/core/market/schemas';
+import type { MarketOverview } from '@cropprice/core/market/schemas';
 import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Change } from './Change';
 import { MaturityPicker } from './MaturityPicker';
 import { PlacePill } from './PlacePill';
+import { PriceAge, PriceStatus } from './PriceAge';
 import { pricesOf, useMaturities } from './queries';
-import { marketColors, type QuotedSeries, type Selection, type Series } from './selection';
+import { marketColors, type QuotedSeries, type Selection } from './selection';
 import { SeriesPill } from './SeriesPill';
-import { useGradeName } from './useGradeName';
-import { usePriceAge } from './usePriceAge';
 import { useSeriesName } from './useSeriesName';
 import { useFormat } from '@/i18n/format';
-import { Chip } from '@/ui/Chip';
 import { DemoChip } from '@/ui/DemoChip';
 import { Text } from '@/ui/Text';
-
-interface Priced {
-  series: Series;
-  latest: LatestPrice;
-}
-
-function Status({ series, latest }: Priced) {
-  const { t } = useTranslation('market');
-  const grade = useGradeName()(latest);
-  const { label, tone, updated } = usePriceAge(series, latest);
-  return (
-    <View className="shrink flex-row items-center gap-2">
-      {!!label && <Chip label={label} tone={tone} />}
-      <Text variant="caption" color="muted" className="shrink">
-        {series.market === 'futures'
-          ? t('updated', { time: updated })
-          : t('priceOf', { day: updated })}
-        {!!grade && ` · ${grade}`}
-      </Text>
-    </View>
-  );
-}
-
-function Age({ series, latest }: Priced) {
-  const { when, label, late } = usePriceAge(series, latest);
-  return (
-    <Text variant="caption" color={late ? 'amber' : 'muted'}>
-      {late ? `${when} · ${label}` : when}
-    </Text>
-  );
-}
 
 type ColumnProps = PropsWithChildren<{ series: QuotedSeries; lead: boolean }>;
 
@@ -71,7 +38,7 @@ function Column({ series, lead, children }: ColumnProps) {
         <View className="min-h-5 flex-row flex-wrap items-center gap-x-1.5">
           <Change eurT={latest?.changeEurT ?? null} />
           {latest && !lead ? (
-            <Age series={series} latest={latest} />
+            <PriceAge series={series} latest={latest} />
           ) : (
             <Text variant="caption" color="muted">
               {!latest && t('noQuote')}
@@ -134,7 +101,7 @@ export function Quotes({ overview, selection, onMaturity }: Props) {
     <View className="gap-1.5">
       <View className="flex-row flex-wrap gap-2">{futuresLead ? columns : columns.reverse()}</View>
       <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 pl-1">
-        {lead.latest && <Status series={lead} latest={lead.latest} />}
+        {lead.latest && <PriceStatus series={lead} latest={lead.latest} />}
         <DemoChip />
       </View>
       {picking && futures && (

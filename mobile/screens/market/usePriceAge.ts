@@ -32,12 +32,13 @@ export function usePriceAge(series: Series, latest: LatestPrice) {
   const [day, time] = [format.shortDay(latest.day), format.time(latest.time)];
   const ofThisSession = (status === 'open' || status === 'delayed') && latest.day === parisDay(now);
 
+  const when = ofThisSession ? time : day;
+
   return {
     label: status && t(`status.${status}`),
     tone,
-    late: tone === 'amber',
     /** The time or the date, where there is room for only one. */
-    when: ofThisSession ? time : day,
+    brief: status === 'delayed' ? `${when} · ${t('status.delayed')}` : when,
     updated: ofThisSession ? time : series.market === 'physical' ? day : `${day}, ${time}`,
   };
 }

@@ -42,7 +42,7 @@ function Curve({ line, frame, signed }: { line: Line; frame: Frame; signed?: boo
 function Extremes<P extends Point>({ content, frame, wording }: DrawingProps<P>) {
   const color = content.lines.find(({ lead }) => lead)?.color ?? 'body';
   const { extremes, x, y, right, fontSize } = frame;
-  if (!extremes || extremes.high === extremes.low) return null;
+  if (content.compact || !extremes || extremes.high === extremes.low) return null;
 
   return [extremes.high, extremes.low].map(({ time, cents }, isLow) => {
     const text = wording.price(cents);

@@ -62,7 +62,7 @@ export interface ChartContent<P extends Point = Point> {
   ticks?: readonly Tick[];
   /** In place of a point's date, in the crosshair and the table. */
   titleOf?: (point: P) => string;
-  /** For many lines: a price carried over a weekend does not say its own date. */
+  /** For many lines: no high or low, and a price carried over a weekend does not say its date. */
   compact?: boolean;
   /** A few words under a point's price. */
   noteOf?: (point: P) => string | undefined;

@@ -70,5 +70,6 @@ export function pathsOf(line: Line, scales: Scales, floor: number): LinePaths {
     paths.stroke += stroke;
     paths.shade += `${stroke}V${tenths(floor)}H${left}z`;
   }
+  if (line.tagged) paths.dots += mark(points.slice(-1), dotAt);
   return paths;
 }
