@@ -35,7 +35,6 @@ test('a price card opens its crop, and a small phone shows price and chart unscr
     await expect(part).toBeInViewport({ ratio: 1 });
   }
   await expect(shown(page, 'Demo prices').last()).toBeVisible();
-  await expectAccessible(page);
 });
 
 test('the keyboard and the mouse read both lines, without drawing them again', async ({
@@ -110,6 +109,7 @@ test('the picker has every listed maturity, the continuous series and expired co
   open,
 }) => {
   const page = await openMarket(demo, open);
+  await expectAccessible(page);
   await range(page, '5Y').click();
   await expect(shown(page, /history starts on/)).toBeVisible();
   await button(page, 'See the continuous series').click();

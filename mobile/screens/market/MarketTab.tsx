@@ -1,10 +1,17 @@
 import type { Crop } from '@cropprice/core/farm/schemas';
+import { useMemo } from 'react';
+import { useTargetPrice } from '../strategy/queries';
 import { CropMarket } from './CropMarket';
 import { MarketPage } from './MarketPage';
 
+/** The market of a crop's harvest, with the farmer's own prices on its chart. */
 export function MarketTab({ crop }: { crop: Crop }) {
-  const { cropType, campaign } = crop;
+  const { id, cropType, campaign } = crop;
+  const targetEurT = useTargetPrice(id);
+  const own = useMemo(() => ({ targetEurT, sales: [] }), [targetEurT]);
   return (
-    <MarketPage>{(overview) => <CropMarket {...{ overview, cropType, campaign }} />}</MarketPage>
+    <MarketPage>
+      {(overview) => <CropMarket {...{ overview, cropType, campaign, own }} />}
+    </MarketPage>
   );
 }

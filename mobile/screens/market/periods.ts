@@ -49,7 +49,9 @@ export function priceOn(points: readonly PricePoint[], day: Day): PricePoint | u
 
 /** A year, unless that has no line to show: then the session of a new feed, or five years. */
 export function usefulRange(lead: History | undefined, today: Day): ChartRange {
-  if (!lead || within(lead.points, periodOf('1Y', [lead], today)).length > 1) return '1Y';
-  if (lead.points.length === 1 && lead.points[0]?.kind === 'trade') return '1D';
-  return lead.points.length > 1 ? '5Y' : '1Y';
+  if (!lead) return '1Y';
+  const year = within(lead.points, periodOf('1Y', [lead], today));
+  if (year.length > 1) return '1Y';
+  if (year[0]?.kind === 'trade') return '1D';
+  return lead.points.length > year.length ? '5Y' : '1Y';
 }

@@ -31,7 +31,6 @@ export function usePriceAge(series: Series, latest: LatestPrice) {
   const tone = statusTones[status ?? 'closed'];
   const [day, time] = [format.shortDay(latest.day), format.time(latest.time)];
   const ofThisSession = (status === 'open' || status === 'delayed') && latest.day === parisDay(now);
-
   const when = ofThisSession ? time : day;
 
   return {

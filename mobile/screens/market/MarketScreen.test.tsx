@@ -1,0 +1,153 @@
+import { addDays, parisDay } from '@cropprice/core/dates';
+import { tradingDayOnOrBefore } from '@cropprice/core/market/calendar';
+import { campaignOfContract, listedMaturities } from '@cropprice/core/market/contracts';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { BestFuturesFigure } from './BestFuturesFigure';
+import { MarketScreen } from './MarketScreen';
+import { MarketTab } from './MarketTab';
+import { priceOn, usefulRange } from './periods';
+import { marketRoutes } from './routes';
+import { selectSeries } from './selection';
+import { formats } from '@/i18n/format';
+import { shareCsv } from '@/services/share-file';
+import { goOffline, renderScreen, server } from '@/test/render';
+
+jest.mock('@/services/share-file', () => ({ shareCsv: jest.fn(async () => undefined) }));
+
+// The server is shared with other tests, which leave rapeseed's prices to these.
+const cropType = 'rapeseed';
+const today = parisDay(new Date());
+const weeks = Array.from({ length: 30 }, (_, week) =>
+  tradingDayOnOrBefore(addDays(today, 7 * (week - 29) - 1)),
+);
+const listed = listedMaturities(cropType, today);
+const [front, , , , nextYear, unquoted] = listed;
+const { month } = formats.en;
+
+beforeAll(() => {
+  const series = (names, first: number) =>
+    weeks.map((time, week) => ({ cropType, ...names, time, price: first + week }));
+  return server.operator.post('/quotes', {
+    quotes: [
+      ...series({ market: 'futures', maturity: front }, 480),
+      ...series({ market: 'futures', maturity: nextYear }, 490),
+      ...series({ market: 'physical', region: 'Rouen' }, 463),
+      ...series({ market: 'physical', region: 'Moselle' }, 470),
+    ],
+  });
+});
+
+async function openMarket() {
+  const as = await server.farmer();
+  await renderScreen(<MarketScreen cropType={cropType} />, { as, routes: marketRoutes });
+  return screen.findByLabelText('Rapeseed in €/t, 1 year');
+}
+
+test('the last prices stand over their chart and their place in the range, offline too', async () => {
+  const chart = await openMarket();
+  expect(chart).toHaveAccessibilityValue({ text: `${month(front)} 509.00; Rouen 492.00` });
+  expect(screen.getByTestId('futures-quote')).toHaveTextContent(/509\.00 €\/t.*\+1\.00/);
+  expect(await screen.findByText(/^509\.00 €\/t is the highest price since/)).toBeOnTheScreen();
+
+  await goOffline();
+  fireEvent.press(screen.getByLabelText(/^1M/));
+  expect(screen.getByText(/^Offline — showing prices from/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Rapeseed in €/t, 1 month')).toBeOnTheScreen();
+});
+
+test('the picker lists every maturity, and one without a quote shows no zero', async () => {
+  await openMarket();
+  fireEvent.press(screen.getByLabelText(/^Maturity/));
+  expect(screen.getAllByText(/^Last trading day/)).toHaveLength(listed.length);
+  fireEvent.press(screen.getByText(month(unquoted)));
+
+  expect(within(screen.getByTestId('futures-quote')).getByText('no quote')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Rapeseed in €/t, 1 year')).toHaveAccessibilityValue({
+    text: 'Rouen 492.00',
+  });
+});
+
+test('the chosen place is the one that is shared, and that the basis is of', async () => {
+  await openMarket();
+  fireEvent.press(screen.getByLabelText(/^Place/));
+  fireEvent.press(screen.getByText('Moselle'));
+  await screen.findByText(/^Moselle is a wholesale price/);
+  fireEvent.press(screen.getByLabelText('Share as CSV'));
+  fireEvent.press(screen.getByRole('button', { name: /Moselle.*30 prices/ }));
+  expect(shareCsv).toHaveBeenCalledWith(
+    `rapeseed-moselle-1Y-${today}.csv`,
+    expect.stringContaining(`${weeks[0]},physical,rapeseed,Moselle,470.00`),
+  );
+
+  fireEvent.press(await screen.findByText(`Moselle −10.00 vs ${month(front)}`));
+  expect(await screen.findByText('−10.00 €/t')).toBeOnTheScreen();
+});
+
+test('a crop of the next harvest opens on that harvest’s contract, with the farmer’s own prices', async () => {
+  const farmer = await server.farmer();
+  const campaign = campaignOfContract(cropType, nextYear);
+  const crop = await farmer.post('/crops', { cropType, campaign, expectedTonnes: 100 });
+  const window = { windowStart: today, windowEnd: addDays(today, 90) };
+  await farmer.put(`/crops/${crop.id}/strategy`, {
+    targetPriceEurT: 540,
+    ...window,
+    sharesPct: [100],
+  });
+  const page = (
+    <>
+      <BestFuturesFigure crop={crop} />
+      <MarketTab crop={crop} />
+    </>
+  );
+  await renderScreen(page, { as: farmer });
+
+  expect(await screen.findByText('Target 540.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText(`Maturity, Futures ${month(nextYear)}`)).toBeOnTheScreen();
+  expect(screen.getAllByText('519.00 €/t')).toHaveLength(2);
+});
+
+describe('which series lead', () => {
+  const price = (series: string) => ({
+    series,
+    day: '2027-01-05',
+    time: '2027-01-05T17:30:00Z',
+    priceEurT: 200,
+  });
+  const pricesOf = (cropType, futures: string[]) => ({
+    cropType,
+    hasFutures: futures.length > 0,
+    futures: futures.map(price),
+    places: [price('Rouen')],
+  });
+
+  test.each([
+    ['wheat', ['2027-03'], 'wheat 2027-03', 'futures'],
+    ['wheat', [], 'wheat 2027-03', 'physical'],
+    ['barley', ['2027-03'], 'wheat 2027-03', 'physical'],
+    ['barley', [], null, 'physical'],
+    ['durum', ['2027-03'], null, 'physical'],
+  ])('%s, when wheat has the futures %j', (cropType, wheatFutures, expected, leads) => {
+    const overview = { crops: [pricesOf('wheat', wheatFutures), pricesOf('barley', [])] };
+    const { futures, lead } = selectSeries(overview, cropType, { department: '28' }, '2027-01-06');
+    expect([futures && `${futures.cropType} ${futures.series}`, lead.market]).toEqual([
+      expected,
+      leads,
+    ]);
+  });
+});
+
+test.each([
+  [['2026-10-18', '2026-10-25'], 'settlement', '1Y'],
+  [['2024-10-18', '2024-10-25'], 'settlement', '5Y'],
+  [['2024-10-25'], 'settlement', '5Y'],
+  [['2027-01-05'], 'settlement', '1Y'],
+  [['2027-01-06'], 'trade', '1D'],
+])('prices of %j (%s) open on %s', (days, kind, range) => {
+  const history = { to: '2027-01-06', points: days.map((day) => ({ day, kind })) };
+  expect(usefulRange(history, '2027-01-06')).toBe(range);
+});
+
+test('a session shows this week’s physical price, and not one of months ago', () => {
+  expect(priceOn([{ day: '2027-01-03' }], '2027-01-06')).toEqual({ day: '2027-01-03' });
+  expect(priceOn([{ day: '2026-10-25' }], '2027-01-06')).toBeUndefined();
+});
