@@ -32,3 +32,9 @@ export const api = {
   patch: withBody('PATCH'),
   delete: withBody('DELETE'),
 };
+
+/** A retry after a lost reply finds the record already gone, which is what was wanted. */
+export const deleteOnServer = (url: string) =>
+  api.delete(url).catch((error: unknown) => {
+    if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+  });

@@ -2,8 +2,7 @@ import type { Alert, AlertChanges, AlertInput } from '@cropprice/core/alerts/sch
 import type { DirectoryBuyer } from '@cropprice/core/bids/schemas';
 import type { Page } from '@cropprice/core/fields';
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { api } from '@/services/api';
-import { ApiError } from '@/services/http';
+import { api, deleteOnServer } from '@/services/api';
 import { queryClient, refresh } from '@/services/query-client';
 
 const alertsQuery = queryOptions({
@@ -40,9 +39,6 @@ export async function changeAlert(alertId: string, changes: AlertChanges): Promi
 }
 
 export async function deleteAlert(alertId: string): Promise<void> {
-  await api.delete(`/alerts/${alertId}`).catch((error: unknown) => {
-    // A retry after a lost reply finds it already gone.
-    if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
-  });
+  await deleteOnServer(`/alerts/${alertId}`);
   showAlerts((alerts) => alerts.filter(({ id }) => id !== alertId));
 }

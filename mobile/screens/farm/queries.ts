@@ -2,8 +2,7 @@ import type { Profile } from '@cropprice/core/accounts/schemas';
 import type { Crop, CropChanges, CropInput, Farm, FarmInput } from '@cropprice/core/farm/schemas';
 import type { Page } from '@cropprice/core/fields';
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { api } from '@/services/api';
-import { ApiError } from '@/services/http';
+import { api, deleteOnServer } from '@/services/api';
 import { queryClient, refresh } from '@/services/query-client';
 import { receiveProfile } from '@/services/session';
 
@@ -47,9 +46,6 @@ export async function changeCrop(cropId: string, changes: CropChanges): Promise<
 }
 
 export async function deleteCrop(cropId: string): Promise<void> {
-  await api.delete(`/crops/${cropId}`).catch((error: unknown) => {
-    // A retry after a lost reply finds it already gone.
-    if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
-  });
+  await deleteOnServer(`/crops/${cropId}`);
   showCrop(cropId);
 }

@@ -10,8 +10,8 @@ import { deleteRecord, discardRefusedEdit } from '@/store/sync/records';
 import type { SyncMarks } from '@/store/sync/slice';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { confirm } from '@/ui/Dialog';
 import { EmptyState } from '@/ui/EmptyState';
+import { DeleteButton } from '@/ui/form/DeleteButton';
 import { Header } from '@/ui/Header';
 import { CropPicture } from '@/ui/pictures/CropPicture';
 import { Screen } from '@/ui/Screen';
@@ -61,18 +61,8 @@ interface ActionsProps {
 }
 
 export function RecordActions({ collection, record, close }: ActionsProps) {
-  const { t } = useTranslation(['sales', 'common']);
+  const { t } = useTranslation('sales');
   const kind = collection === 'sales' ? 'sale' : 'note';
-
-  async function askThenDelete() {
-    const confirmed = await confirm({
-      title: t(`${kind}.deleteTitle`),
-      message: t(`${kind}.deleteMessage`),
-      confirmLabel: t('common:delete'),
-      danger: true,
-    });
-    if (confirmed) await deleteRecord(collection, record.id).then(close, showError);
-  }
 
   return (
     <>
@@ -84,7 +74,12 @@ export function RecordActions({ collection, record, close }: ActionsProps) {
           onPress={() => discardRefusedEdit(collection, record.id).then(close, showError)}
         />
       )}
-      <Button look="secondary" icon="trash-2" label={t(`${kind}.delete`)} onPress={askThenDelete} />
+      <DeleteButton
+        label={t(`${kind}.delete`)}
+        question={t(`${kind}.deleteTitle`)}
+        consequence={t(`${kind}.deleteMessage`)}
+        onDelete={() => deleteRecord(collection, record.id).then(close)}
+      />
     </>
   );
 }

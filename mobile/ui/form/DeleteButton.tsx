@@ -7,16 +7,24 @@ import { showError } from '../Toast';
 interface Props {
   label: string;
   question: string;
+  consequence?: string;
   onDelete: () => Promise<unknown>;
 }
 
 /** For the foot of a form. It asks first, and shows a failure. */
-export function DeleteButton({ label, question, onDelete }: Props) {
+export function DeleteButton({ label, question, consequence, onDelete }: Props) {
   const { t } = useTranslation();
   const deletion = useMutation({ mutationFn: onDelete, onError: showError });
 
   async function askThenDelete() {
-    if (await confirm({ title: question, confirmLabel: t('delete'), danger: true })) {
+    if (
+      await confirm({
+        title: question,
+        message: consequence,
+        confirmLabel: t('delete'),
+        danger: true,
+      })
+    ) {
       deletion.mutate();
     }
   }

@@ -7,13 +7,11 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { deleteArticle, publishArticle, useArticle } from '../queries';
 import { languageNames, useLanguage } from '@/i18n/i18n';
-import { Button } from '@/ui/Button';
-import { confirm } from '@/ui/Dialog';
+import { DeleteButton } from '@/ui/form/DeleteButton';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { ChoiceField } from '@/ui/form/PickerField';
 import { TextField } from '@/ui/form/TextField';
 import { LoadedScreen } from '@/ui/LoadedScreen';
-import { showError } from '@/ui/Toast';
 
 const schema = articleInput.extend({
   tags: z
@@ -39,15 +37,6 @@ function ArticleForm({ articleId, article }: { articleId: string; article: HelpA
   });
   const { control } = form;
 
-  async function askThenDelete(close: () => void) {
-    const question = {
-      title: t('console.deleteTitle'),
-      confirmLabel: t('common:delete'),
-      danger: true,
-    };
-    if (await confirm(question)) await deleteArticle(articleId).then(close, showError);
-  }
-
   return (
     <FormScreen
       title={t(article ? 'console.editArticle' : 'console.newArticle')}
@@ -57,11 +46,10 @@ function ArticleForm({ articleId, article }: { articleId: string; article: HelpA
       needsConnection
       footer={(close) =>
         article && (
-          <Button
-            look="secondary"
-            icon="trash-2"
+          <DeleteButton
             label={t('common:delete')}
-            onPress={() => askThenDelete(close)}
+            question={t('console.deleteTitle')}
+            onDelete={() => deleteArticle(articleId).then(close)}
           />
         )
       }
