@@ -7,6 +7,8 @@ const modulesToTransform = [
   '@shopify/flash-list',
   '@native-html',
   '@jsamr',
+  'stringify-entities',
+  'character-entities',
   '@reduxjs',
   'immer',
   'react-redux',

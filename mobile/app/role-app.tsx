@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ComponentType, PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import { type AnyRoutes, pathsOf, screensOf, stackOf } from './routes';
 import { usePush } from '@/services/push/usePush';
 import { TabBar, type TabItem } from '@/ui/TabBar';
@@ -11,6 +13,11 @@ export interface Flow {
 }
 
 const Tabs = createBottomTabNavigator();
+
+/** On the web, the other tabs stay in the page, where the keyboard would still reach them. */
+function TabPage({ children }: PropsWithChildren) {
+  return <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>{children}</View>;
+}
 
 /** One role's app: its main tabs at the bottom of a stack of all its other screens. */
 export function roleFlow<TabRoutes extends AnyRoutes>(
@@ -27,6 +34,7 @@ export function roleFlow<TabRoutes extends AnyRoutes>(
       <Tabs.Navigator
         backBehavior="history"
         screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <TabPage>{children}</TabPage>}
         tabBar={(props) => <TabBar {...props} items={items} />}
       >
         {tabScreens.map((screen) => (
