@@ -42,7 +42,7 @@ test('a buyer publishes, edits, closes and republishes a bid', async ({ server, 
   await page.getByRole('radio', { name: 'Base juillet' }).click();
   await expect(shown(page, /net price of 154\.19/)).toBeVisible();
   await button(page, 'Publish').click();
-  await expect(rows(page)).toContainText([/<b>x<\/b>.*150\.00 base juillet.*154\.19/]);
+  await expect(rows(page)).toContainText([/<b>x<\/b>.*150\.00\sbase\sjuillet.*154\.19/]);
   await expectAccessible(page);
 
   await rows(page).click();

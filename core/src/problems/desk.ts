@@ -11,11 +11,11 @@ export const deskProblems = {
   },
   sheet_column_missing: {
     en: 'The header has no “{{english}}” column',
-    fr: 'Il manque une colonne « {{french}} » dans l’en-tête',
+    fr: 'Il manque une colonne « {{french}} » dans l’en-tête',
   },
   sheet_base_in_title: {
     en: 'The title mentions base juillet. Name the price column “Prix base juillet”, or add a “Base juillet” column of yes or no',
-    fr: 'Le titre parle de base juillet. Nommez la colonne « Prix base juillet », ou ajoutez une colonne « Base juillet » (oui ou non)',
+    fr: 'Le titre parle de base juillet. Nommez la colonne « Prix base juillet », ou ajoutez une colonne « Base juillet » (oui ou non)',
   },
   sheet_no_prices: {
     en: 'The sheet has no price below its header',
@@ -27,7 +27,7 @@ export const deskProblems = {
   },
   sheet_expiry_missing: {
     en: 'No expiry. Fill in a “Valid until” column, or give one date for the whole sheet',
-    fr: 'Validité absente. Remplissez une colonne « Validité », ou donnez une date pour tout le tableau',
+    fr: 'Validité absente. Remplissez une colonne « Validité », ou donnez une date pour tout le tableau',
   },
   sheet_formula_failed: { en: 'This formula has failed', fr: 'Cette formule est en erreur' },
   sheet_not_yes_or_no: { en: 'Write yes or no', fr: 'Écrivez oui ou non' },
@@ -41,10 +41,10 @@ export const deskProblems = {
   },
   sheet_faulty: {
     en: 'Nothing was published. Faults: {{count}}. {{first}}',
-    fr: 'Rien n’a été publié. Erreurs à corriger : {{count}}',
+    fr: 'Rien n’a été publié. Erreurs à corriger : {{count}}',
   },
   sheet_unusual: {
     en: 'Nothing was published. Unusual prices to confirm: {{count}}, from line {{firstLine}}',
-    fr: 'Rien n’a été publié. Prix inhabituels à confirmer : {{count}}, dès la ligne {{firstLine}}',
+    fr: 'Rien n’a été publié. Prix inhabituels à confirmer : {{count}}, dès la ligne {{firstLine}}',
   },
 } satisfies ProblemCatalog;

@@ -20,7 +20,7 @@ export const fileProblems = {
   },
   json_unreadable: {
     en: 'Not a JSON list of records: {{detail}}',
-    fr: 'Ce n’est pas une liste JSON d’enregistrements : {{detail}}',
+    fr: 'Ce n’est pas une liste JSON d’enregistrements : {{detail}}',
   },
   header_not_found: {
     en: 'No row of known column names was found at the top of the table',
@@ -28,7 +28,7 @@ export const fileProblems = {
   },
   column_repeated: {
     en: 'The columns “{{first}}” and “{{second}}” mean the same. Keep one',
-    fr: 'Les colonnes « {{first}} » et « {{second}} » font double emploi. Gardez-en une',
+    fr: 'Les colonnes « {{first}} » et « {{second}} » font double emploi. Gardez-en une',
   },
   too_many_columns: {
     en: 'More than {{limit}} columns',
@@ -49,7 +49,7 @@ export const fileProblems = {
   cell_not_a_number: { en: 'Not a number of euros per tonne', fr: 'Nombre attendu, en €/t' },
   cell_ambiguous_number: {
     en: 'Thousands or decimals? Nothing in the column tells. Write 1250 or 1.25',
-    fr: 'Milliers ou décimales ? Rien dans la colonne ne le dit. Écrivez 1250 ou 1,25',
+    fr: 'Milliers ou décimales ? Rien dans la colonne ne le dit. Écrivez 1250 ou 1,25',
   },
   cell_not_a_day: {
     en: 'Not a real date, such as 31/10/2029 or 2029-10-31',
@@ -57,7 +57,7 @@ export const fileProblems = {
   },
   cell_month_first: {
     en: 'This date puts the month first. Write the day first (31/10/2029), or 2029-10-31',
-    fr: 'Cette date commence par le mois. Écrivez le jour d’abord : 31/10/2029',
+    fr: 'Cette date commence par le mois. Écrivez le jour d’abord : 31/10/2029',
   },
   cell_not_a_month: {
     en: 'Not a month, such as 11/2029 or Nov 2029',
@@ -67,13 +67,13 @@ export const fileProblems = {
     en: 'A day where a month is expected; a spreadsheet may have changed it. Write 11/2029',
     fr: 'Un jour à la place d’un mois, peut-être converti par le tableur. Écrivez 11/2029',
   },
-  at_line: { en: 'Line {{line}}: {{cause}}', fr: 'Ligne {{line}} : {{cause}}' },
+  at_line: { en: 'Line {{line}}: {{cause}}', fr: 'Ligne {{line}} : {{cause}}' },
   at_column: {
     en: 'Line {{line}}, column “{{column}}”: {{cause}}',
-    fr: 'Ligne {{line}}, colonne « {{column}} » : {{cause}}',
+    fr: 'Ligne {{line}}, colonne « {{column}} » : {{cause}}',
   },
   at_value: {
     en: 'Line {{line}}, column “{{column}}”, value “{{value}}”: {{cause}}',
-    fr: 'Ligne {{line}}, colonne « {{column}} », valeur « {{value}} » : {{cause}}',
+    fr: 'Ligne {{line}}, colonne « {{column}} », valeur « {{value}} » : {{cause}}',
   },
 } satisfies ProblemCatalog;

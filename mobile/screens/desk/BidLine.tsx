@@ -12,6 +12,8 @@ import { Text } from '@/ui/Text';
 /** From here on a bid fits on one line, like a table's row. */
 const TABLE_WIDTH = 900;
 
+const unbroken = (text: string) => text.replace(/ /g, '\u00a0');
+
 function useBidTexts(bid: Bid) {
   const { t } = useTranslation('desk');
   const format = useFormat();
@@ -22,11 +24,17 @@ function useBidTexts(bid: Bid) {
   const lastsTheDay = endOfParisDay(lastDay).toISOString() === bid.expiresAt;
   const until = `${format.shortDay(lastDay)}${lastsTheDay ? '' : `, ${format.time(bid.expiresAt)}`}`;
   return {
-    what: [cropName(bid), format.month(deliveryMonth), ...(isUsualCampaign ? [] : [campaign])],
+    what: [
+      cropName(bid),
+      unbroken(format.month(deliveryMonth)),
+      ...(isUsualCampaign ? [] : [campaign]),
+    ],
     where: [bid.site, t(`terms.${bid.terms}`)],
     when: [
       bid.status === 'open' ? t('line.until', { until }) : t(`line.${bid.status}`),
-      ...(basePriceEurT === null ? [] : [t('line.base', { price: format.price(basePriceEurT) })]),
+      ...(basePriceEurT === null
+        ? []
+        : [unbroken(t('line.base', { price: format.price(basePriceEurT) }))]),
     ],
     sum: deduction ? `${format.price(bid.priceEurT)} − ${format.price(deduction)}` : '€/t',
   };

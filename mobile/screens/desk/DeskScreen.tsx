@@ -90,7 +90,7 @@ export function DeskScreen() {
           onChange={(cropType) => setFilters({ ...filters, cropType })}
         />
       )}
-      <View className="px-4">
+      <View className="px-4 py-0.5">
         <DemoChip />
       </View>
     </>

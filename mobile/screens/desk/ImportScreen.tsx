@@ -10,7 +10,6 @@ import { SheetPreview } from './SheetPreview';
 import { useLanguage } from '@/i18n/i18n';
 import { ApiError } from '@/services/http';
 import { Banner } from '@/ui/Banner';
-import { DemoChip } from '@/ui/DemoChip';
 import { confirm } from '@/ui/Dialog';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { IconButton } from '@/ui/IconButton';
@@ -85,14 +84,11 @@ export default function ImportScreen() {
     >
       {!!refusal && <Banner tone="red" message={refusal} />}
       {report ? (
-        <>
-          <DemoChip />
-          <SheetPreview
-            report={report}
-            closeMissing={closeMissing}
-            onCloseMissing={setCloseMissing}
-          />
-        </>
+        <SheetPreview
+          report={report}
+          closeMissing={closeMissing}
+          onCloseMissing={setCloseMissing}
+        />
       ) : (
         <SheetInput form={form} onFile={takeFile} />
       )}

@@ -52,7 +52,6 @@ export function SheetInput({ form: { control }, onFile }: Props) {
           numberOfLines={6}
           autoCapitalize="none"
           autoCorrect={false}
-          style={{ maxHeight: 200 }}
         />
       )}
       <Button

@@ -9,6 +9,7 @@ import { useLanguage } from '@/i18n/i18n';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
+import { DemoChip } from '@/ui/DemoChip';
 import { SectionCaption } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
@@ -105,6 +106,7 @@ export function SheetPreview({ report, closeMissing, onCloseMissing }: Props) {
             label={t(`count.${name}`, { count: counts[name] })}
           />
         ))}
+        <DemoChip />
       </View>
       {leftOut.length > 0 && <Banner tone="neutral" icon="info" message={leftOut.join('\n')} />}
       {counts.missing > 0 && counts.faults === 0 && (

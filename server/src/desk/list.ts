@@ -1,6 +1,6 @@
 import type { Bid } from '@cropprice/core/bids/schemas';
 import { DESK_PAGE_SIZE, type DeskPage, type DeskQuery } from '@cropprice/core/desk/schemas';
-import { cropTypeField, idField, monthField } from '@cropprice/core/fields';
+import { cropTypeField, gradeField, idField, monthField } from '@cropprice/core/fields';
 import { and, eq, not, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { openAt, toBid } from '../bids/bids';
@@ -9,14 +9,21 @@ import type { Db } from '../db/database';
 import { decodeCursor, toPage } from '../http/cursor';
 
 // The order of a price sheet. No price is part of it, so repricing never moves a row between pages.
-const order = [bids.cropType, bids.deliveryMonth, bids.siteKey, bids.id];
+const order = [bids.cropType, bids.grade, bids.deliveryMonth, bids.siteKey, bids.id];
 const position = z.tuple([
   cropTypeField,
+  gradeField,
   monthField,
   z.string().refine((key) => !key.includes('\0')),
   idField,
 ]);
-const positionOf = (row: BidRow) => [row.cropType, row.deliveryMonth, row.siteKey, row.id];
+const positionOf = (row: BidRow) => [
+  row.cropType,
+  row.grade,
+  row.deliveryMonth,
+  row.siteKey,
+  row.id,
+];
 
 const openBidsOf = (buyerId: string, now: Date) => and(eq(bids.buyerId, buyerId), openAt(now));
 
