@@ -35,7 +35,7 @@ test('a buyer publishes, edits, closes and republishes a bid', async ({ server, 
   await expectAccessible(page);
 
   await button(page, /^Delivery month/).click();
-  await field(page, 'Search').fill(`dec ${year - 2}`);
+  await page.getByLabel('Search', { exact: true }).fill(`dec ${year - 2}`);
   await shown(page, `Dec ${year - 2}`).click();
   await field(page, 'Site').fill('<b>x</b>');
   await field(page, 'Price').fill('150');

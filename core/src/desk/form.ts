@@ -8,10 +8,9 @@ import { addDays, parisDay, parisMonth } from '../dates';
 import { campaignField, priceField } from '../fields';
 import type { Language } from '../language';
 import { numberAsTyped, optionalTypedNumber, typedNumber } from '../typed-number';
+import { expiryDay } from './expiry';
 
 const DEFAULT_VALIDITY_DAYS = 7;
-
-const expiryDay = (bid: Bid) => parisDay(new Date(bid.expiresAt));
 
 /** `bid` is the one being edited: its exact expiry stays unless another day is picked. */
 export const bidForm = (language: Language, bid?: Bid) =>

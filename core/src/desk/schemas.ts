@@ -5,7 +5,7 @@ import { bidChanges } from '../bids/input';
 import { bidSchema, MAX_OPEN_BIDS } from '../bids/schemas';
 import { cropTypeField, pageOf, pageQuery } from '../fields';
 import { languages } from '../language';
-import { isProblemCode, problem, type ProblemCode } from '../problems/index';
+import { isProblemCode, problem } from '../problems/index';
 
 export const DESK_PAGE_SIZE = 100;
 export const MAX_SHEET_MEGABYTES = 5;
@@ -72,7 +72,7 @@ const sheetRowSchema = z.object({
 export type SheetRow = z.infer<typeof sheetRowSchema>;
 
 const sheetFaultSchema = z.object({
-  code: z.string().refine(isProblemCode) as z.ZodType<ProblemCode>,
+  code: z.string().refine(isProblemCode),
   /** `line`, then `column` and `value` where one cell is the cause. */
   values: z.record(z.string(), z.union([z.string(), z.number()])),
   message: z.string(),

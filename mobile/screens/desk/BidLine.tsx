@@ -1,6 +1,6 @@
 import type { Bid } from '@cropprice/core/bids/schemas';
 import { campaignOfDelivery } from '@cropprice/core/campaign';
-import { endOfParisDay, parisDay } from '@cropprice/core/dates';
+import { expiryDay, lastsWholeDay } from '@cropprice/core/desk/expiry';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -20,9 +20,8 @@ function useBidTexts(bid: Bid) {
   const cropName = useCropName();
   const { campaign, deliveryMonth, basePriceEurT, transportDeductionEurT: deduction } = bid;
   const isUsualCampaign = campaign === campaignOfDelivery(bid.cropType, deliveryMonth);
-  const lastDay = parisDay(new Date(bid.expiresAt));
-  const lastsTheDay = endOfParisDay(lastDay).toISOString() === bid.expiresAt;
-  const until = `${format.shortDay(lastDay)}${lastsTheDay ? '' : `, ${format.time(bid.expiresAt)}`}`;
+  const lastDay = format.shortDay(expiryDay(bid));
+  const until = lastsWholeDay(bid) ? lastDay : `${lastDay}, ${format.time(bid.expiresAt)}`;
   return {
     what: [
       cropName(bid),

@@ -1,6 +1,6 @@
 import type { Bid } from '@cropprice/core/bids/schemas';
 import type { CropType, Grade } from '@cropprice/core/crop-types';
-import { endOfParisDay, parisDay } from '@cropprice/core/dates';
+import { expiryDay, lastsWholeDay } from '@cropprice/core/desk/expiry';
 import type { Language } from '@cropprice/core/language';
 import { numberAsTyped } from '@cropprice/core/typed-number';
 import { csvLines, writeText } from '../table-files/csv-writer';
@@ -29,11 +29,6 @@ const frenchWords: Record<Word, string> = {
   no: 'non',
 };
 
-function expiryText({ expiresAt }: Bid): string {
-  const day = parisDay(new Date(expiresAt));
-  return endOfParisDay(day).toISOString() === expiresAt ? day : expiresAt;
-}
-
 /** A sheet that opens in the spreadsheet of that language, and reads back as the same bids. */
 export function bidsAsSheet(open: Bid[], language: Language): string {
   const inFrench = language === 'fr';
@@ -50,7 +45,7 @@ export function bidsAsSheet(open: Bid[], language: Language): string {
     ['baseJuillet', (bid) => word(bid.basePriceEurT === null ? 'no' : 'yes')],
     ['increment', (bid) => amount(bid.incrementEurT)],
     ['transport', (bid) => amount(bid.transportDeductionEurT)],
-    ['expiry', expiryText],
+    ['expiry', (bid) => (lastsWholeDay(bid) ? expiryDay(bid) : bid.expiresAt)],
   ];
   const header = columns.map(([column]) => columnNames[column][inFrench ? 0 : 1]);
   const rows = open.map((bid) => columns.map(([, cell]) => cell(bid)));
