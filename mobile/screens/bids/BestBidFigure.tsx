@@ -1,5 +1,19 @@
 import type { Crop } from '@cropprice/core/farm/schemas';
+import { useTranslation } from 'react-i18next';
+import { useRanking } from './useRanking';
+import { useFormat } from '@/i18n/format';
+import { Figure } from '@/ui/Figure';
 
-export function BestBidFigure(_: { crop: Crop }) {
-  return null;
+export function BestBidFigure({ crop }: { crop: Crop }) {
+  const { t } = useTranslation('bids');
+  const format = useFormat();
+  const { best, query } = useRanking(crop);
+  return (
+    <Figure
+      label={t('best')}
+      value={format.pricePerTonne(best?.netPriceEurT)}
+      note={best?.buyerName ?? (query.data && t('noBidYet'))}
+      color={best ? 'teal' : undefined}
+    />
+  );
 }

@@ -1,5 +1,6 @@
 import type { Crop } from '@cropprice/core/farm/schemas';
+import { BidList } from './list/BidList';
 
-export function BidsTab(_: { crop: Crop }) {
-  return null;
+export function BidsTab({ crop }: { crop: Crop }) {
+  return <BidList scope={crop} />;
 }

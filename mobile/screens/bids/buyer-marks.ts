@@ -1,0 +1,53 @@
+// Following and hiding. A change is laid over the server's data while it travels, so it shows at
+// once, no reply that crosses it can undo it, and a failure leaves nothing to put back.
+import type { DirectoryBuyer, ListedBid } from '@cropprice/core/bids/schemas';
+import { MutationObserver, useMutationState } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { api } from '@/services/api';
+import { queryClient, refresh } from '@/services/query-client';
+import { showError } from '@/ui/Toast';
+
+const paths = { followed: '/follows', hidden: '/hidden-buyers' };
+const mutationKey = ['buyer-mark'];
+
+interface MarkChange {
+  buyerId: string;
+  mark: keyof typeof paths;
+  on: boolean;
+}
+export type PendingMarks = Map<string | null, Partial<Pick<DirectoryBuyer, MarkChange['mark']>>>;
+
+async function sendMark({ buyerId, mark, on }: MarkChange): Promise<void> {
+  await api[on ? 'put' : 'delete'](`${paths[mark]}/${buyerId}`);
+  await refresh('bids', 'buyers');
+}
+
+export function markBuyer(change: MarkChange): void {
+  // Quick taps on one buyer reach the server in their order.
+  const scope = { id: change.buyerId };
+  const observer = new MutationObserver(queryClient, { mutationKey, mutationFn: sendMark, scope });
+  observer
+    .mutate(change)
+    .catch(showError)
+    .finally(() => observer.reset());
+}
+
+export function usePendingMarks(): PendingMarks {
+  const changes = useMutationState({
+    filters: { mutationKey, status: 'pending' },
+    select: ({ state }) => state.variables as MarkChange,
+  });
+  return useMemo(() => {
+    const marks: PendingMarks = new Map();
+    for (const { buyerId, mark, on } of changes) {
+      marks.set(buyerId, { ...marks.get(buyerId), [mark]: on });
+    }
+    return marks;
+  }, [changes]);
+}
+
+export function withPendingFollow<Bid extends ListedBid>(bid: Bid, marks: PendingMarks): Bid {
+  const followed = marks.get(bid.buyerId)?.followed ?? bid.followed;
+  if (followed === bid.followed) return bid;
+  return { ...bid, followed, checkPrice: bid.checkPrice && !followed };
+}

@@ -1,0 +1,129 @@
+import { bestBid } from '@cropprice/core/bids/order';
+import type { ListedBid } from '@cropprice/core/bids/schemas';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { NextPage } from '../NextPage';
+import { keepFirstPages, type ListScope } from '../queries';
+import { usePaging } from '../usePaging';
+import { BidRow } from './BidRow';
+import { BidsPlaceholder } from './BidsPlaceholder';
+import { ListLinks } from './ListLinks';
+import { ListTop } from './ListTop';
+import { NoBids } from './NoBids';
+import { type BidListState, useBidList } from './useBidList';
+import { useSteadyRows } from './useSteadyRows';
+import { useFarmerNavigation } from '@/app/navigation';
+import { refresh } from '@/services/query-client';
+import { Button } from '@/ui/Button';
+import { AddButton } from '@/ui/IconButton';
+import { OfflineBanner } from '@/ui/OfflineBanner';
+import { QueryView } from '@/ui/QueryView';
+import { LIST_END_SPACE } from '@/ui/theme';
+import { useRefresh } from '@/ui/useRefresh';
+
+const idOf = ({ id }: ListedBid) => id;
+const contentStyle = { paddingBottom: LIST_END_SPACE };
+// Anchored to its first row, the list would hide a new best bid above the top of the screen.
+const unanchored = { disabled: true };
+
+function ListEnd({ list, cropId }: { list: BidListState; cropId?: string }) {
+  if (list.partial || (!list.known && list.rows.length > 0)) return <NextPage query={list.paged} />;
+  if (!list.known) {
+    return (
+      <QueryView query={list.paged} placeholder={<BidsPlaceholder />}>
+        {() => null}
+      </QueryView>
+    );
+  }
+  return (
+    <>
+      {list.rows.length === 0 && <NoBids list={list} cropId={cropId} />}
+      {!!cropId && <ListLinks cropId={cropId} others={list.others} />}
+    </>
+  );
+}
+
+interface Props {
+  scope: ListScope;
+  /** Another campaign or grade than the crop's: it takes no quote and has no best bid. */
+  aside?: boolean;
+}
+
+export function BidList({ scope, aside }: Props) {
+  const { t } = useTranslation('bids');
+  const navigation = useFarmerNavigation();
+  const list = useBidList(scope);
+  const { rows, restsAtTop, behind, release, handlers } = useSteadyRows(list.rows, list.filters);
+  const { onScroll, ...touchHandlers } = handlers;
+  const onEndReached = usePaging(list.paged, rows.length);
+  const { control } = useRefresh(() => refresh('bids', 'sync'));
+  const listRef = useRef<FlashListRef<ListedBid>>(null);
+  const cropId = aside ? undefined : scope.id;
+
+  const { filters } = list;
+  useEffect(() => {
+    if (restsAtTop) keepFirstPages(scope, filters);
+  }, [restsAtTop, scope, filters]);
+
+  const { now, known } = list;
+  const bestId = aside || !known ? undefined : list.best?.id;
+  const bestShownId = useMemo(() => known && bestBid(list.rows)?.id, [known, list.rows]);
+  const open = useCallback(
+    (bidId: string) => navigation.navigate('Sell', { cropId: scope.id, bidId }),
+    [navigation, scope.id],
+  );
+  const renderItem = useCallback(
+    ({ item }: { item: ListedBid }) => {
+      const rank = item.id === bestId ? 'best' : item.id === bestShownId ? 'bestShown' : undefined;
+      return <BidRow bid={item} rank={rank} now={now} onOpen={open} />;
+    },
+    [bestId, bestShownId, now, open],
+  );
+
+  function catchUp() {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    release();
+  }
+
+  const invitesQuote = known && list.groups.length === 0;
+  return (
+    <>
+      <OfflineBanner pricesAt={list.pricesAt} />
+      <View className="flex-1">
+        <View className="flex-1" {...touchHandlers}>
+          <FlashList
+            ref={listRef}
+            testID="bid-list"
+            data={rows}
+            keyExtractor={idOf}
+            renderItem={renderItem}
+            ListHeaderComponent={<ListTop list={list} cropId={cropId} />}
+            ListFooterComponent={<ListEnd list={list} cropId={cropId} />}
+            contentContainerStyle={contentStyle}
+            maintainVisibleContentPosition={unanchored}
+            refreshControl={control}
+            onScroll={onScroll}
+            onEndReached={onEndReached}
+            onEndReachedThreshold={3}
+          />
+        </View>
+        {behind && (
+          <Button
+            icon="arrow-up"
+            label={t('list.changed')}
+            onPress={catchUp}
+            className="absolute top-2 self-center shadow-md"
+          />
+        )}
+        {!!cropId && !invitesQuote && (
+          <AddButton
+            label={t('quote.add')}
+            onPress={() => navigation.navigate('NewQuote', { cropId })}
+          />
+        )}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { monthSummaries } from '@cropprice/core/bids/filters';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BuyerPicker } from './BuyerPicker';
+import type { BidListState } from './useBidList';
+import { MISSING, useFormat } from '@/i18n/format';
+import { useProfile } from '@/store/store';
+import { ChoiceChip, Strip } from '@/ui/ChoiceChip';
+
+/** Each month with its best net, so that the farmer sees what waiting pays. */
+export function MonthChips({ list: { groups, filters, setFilters } }: { list: BidListState }) {
+  const { t } = useTranslation('bids');
+  const format = useFormat();
+  const department = useProfile().region;
+  const picked = filters.deliveryMonth;
+
+  const nets = useMemo(() => {
+    const months = monthSummaries(groups, filters, department);
+    return new Map(months.map((month) => [month.deliveryMonth, month.bestNetPriceEurT]));
+  }, [groups, filters, department]);
+  // A month that was picked keeps its chip when its last bid goes.
+  const months = [...new Set([...nets.keys(), ...(picked ? [picked] : [])])].sort();
+  const known = [...nets.values()].filter((net) => net !== null);
+
+  return (
+    <Strip>
+      <ChoiceChip
+        label={t('filter.anyMonth')}
+        detail={known.length > 0 ? format.price(Math.max(...known)) : MISSING}
+        selected={!picked}
+        onPress={() => setFilters({ deliveryMonth: undefined })}
+      />
+      {months.map((month) => (
+        <ChoiceChip
+          key={month}
+          label={format.month(month)}
+          detail={format.price(nets.get(month))}
+          selected={month === picked}
+          onPress={() => setFilters({ deliveryMonth: month === picked ? undefined : month })}
+        />
+      ))}
+    </Strip>
+  );
+}
+
+const LONGEST_CHIP_NAME = 18;
+const shorten = (name: string) =>
+  [...name].length > LONGEST_CHIP_NAME
+    ? `${[...name].slice(0, LONGEST_CHIP_NAME).join('')}…`
+    : name;
+
+export function BuyerChips({ list, children }: { list: BidListState; children?: ReactNode }) {
+  const { t } = useTranslation('bids');
+  const department = useProfile().region;
+  const [picking, setPicking] = useState(false);
+  const { filters, setFilters } = list;
+
+  const toggle = (name: 'followed' | 'myRegion') => ({
+    role: 'checkbox' as const,
+    label: t(`filter.${name}`),
+    selected: Boolean(filters[name]),
+    onPress: () => setFilters({ [name]: filters[name] ? undefined : true }),
+  });
+
+  return (
+    <>
+      <Strip>
+        <ChoiceChip
+          role="button"
+          label={filters.buyerId ? shorten(list.buyerName) : t('filter.buyer')}
+          selected={Boolean(filters.buyerId)}
+          onPress={() => setPicking(true)}
+        />
+        <ChoiceChip {...toggle('followed')} />
+        {Boolean(department ?? filters.myRegion) && <ChoiceChip {...toggle('myRegion')} />}
+        {children}
+      </Strip>
+      {picking && <BuyerPicker list={list} onClose={() => setPicking(false)} />}
+    </>
+  );
+}

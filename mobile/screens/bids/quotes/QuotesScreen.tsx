@@ -1,0 +1,97 @@
+import { quoteAsBid } from '@cropprice/core/bids/quotes';
+import type { Crop } from '@cropprice/core/farm/schemas';
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { WithCrop } from '../../farm/WithCrop';
+import { NoRecords } from '../../sales/NoRecords';
+import { latestFirst } from '../../sales/queries';
+import { SyncMark } from '../../sales/SyncMark';
+import type { LocalQuote } from './WithQuote';
+import { useFarmerNavigation } from '@/app/navigation';
+import { useFormat } from '@/i18n/format';
+import { useCropName } from '@/i18n/useCropName';
+import { useProfile } from '@/store/store';
+import { useRecords } from '@/store/sync/records';
+import { Card } from '@/ui/Card';
+import { Chip } from '@/ui/Chip';
+import { EmptyState } from '@/ui/EmptyState';
+import { Header } from '@/ui/Header';
+import { AddButton } from '@/ui/IconButton';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { LIST_END_SPACE } from '@/ui/theme';
+import { useNow } from '@/ui/useNow';
+
+const tones = { open: 'teal', closed: 'green', expired: 'neutral' } as const;
+
+function QuoteRow({ quote, cropId, now }: { quote: LocalQuote; cropId: string; now: Date }) {
+  const { t } = useTranslation('bids');
+  const navigation = useFarmerNavigation();
+  const format = useFormat();
+  const cropName = useCropName();
+  const { status, netPriceEurT } = quoteAsBid(quote, useProfile().id, now);
+  const kind = `${cropName(quote)} ${quote.campaign}`;
+  return (
+    <Card
+      testID="quote-row"
+      className="mx-4 mt-3 gap-1"
+      onPress={() => navigation.navigate('Sell', { cropId, bidId: quote.id })}
+    >
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="heading" numberOfLines={2} className="min-w-32 flex-1">
+          {quote.buyerName}
+        </Text>
+        <Text variant="heading" tabular>
+          {format.pricePerTonne(netPriceEurT)}
+        </Text>
+      </View>
+      <Text variant="small" color="muted">
+        {[format.day(quote.date), format.tonnes(quote.tonnes), kind].join(' · ')}
+      </Text>
+      <View className="mt-1 flex-row flex-wrap gap-1.5">
+        <Chip tone={tones[status]} label={t(`quotes.status.${status}`)} />
+        <SyncMark record={quote} />
+      </View>
+    </Card>
+  );
+}
+
+/** Every quote for this grain, of any harvest: last year's tell what a buyer can pay. */
+function Quotes({ crop: { id: cropId, cropType } }: { crop: Crop }) {
+  const { t } = useTranslation('bids');
+  const navigation = useFarmerNavigation();
+  const now = useNow();
+  const quotes = useRecords('negotiatedQuotes')
+    .filter((quote) => quote.cropType === cropType)
+    .sort(latestFirst(({ date, createdAt }) => date + createdAt));
+
+  return (
+    <Screen>
+      <Header
+        title={t('quotes.title')}
+        subtitle={t('quote.subtitle', { crop: useCropName()({ cropType }) })}
+      />
+      <FlashList
+        data={quotes}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <QuoteRow quote={item} cropId={cropId} now={now} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: LIST_END_SPACE }}
+        ListEmptyComponent={
+          <NoRecords>
+            <EmptyState picture="notes" message={t('quotes.empty')} />
+          </NoRecords>
+        }
+      />
+      <AddButton
+        label={t('quote.add')}
+        onPress={() => navigation.navigate('NewQuote', { cropId })}
+      />
+    </Screen>
+  );
+}
+
+export function QuotesScreen({ cropId }: { cropId: string }) {
+  return <WithCrop cropId={cropId}>{(crop) => <Quotes crop={crop} />}</WithCrop>;
+}
