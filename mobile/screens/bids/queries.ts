@@ -19,24 +19,13 @@ import {
 } from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { ApiError } from '@/services/http';
+import { allItems, pagesOf } from '@/services/paged-query';
 import { queryClient, refresh } from '@/services/query-client';
 
 /** Whose list it is: a crop's own, or the same crop's under another campaign or grade. */
 export type ListScope = CropKind & Pick<Crop, 'id'>;
 
 const scopeParams = ({ id, campaign, grade }: ListScope) => ({ cropId: id, campaign, grade });
-
-function pagesOf<Item>(path: string, params: object) {
-  return {
-    queryFn: ({ pageParam }: { pageParam: string | null }) =>
-      api.get<Page<Item>>(path, { ...params, cursor: pageParam }),
-    initialPageParam: null as string | null,
-    getNextPageParam: ({ nextCursor }: Page<Item>) => nextCursor,
-    select: endToEnd<Item>,
-  };
-}
-
-const endToEnd = <Item>({ pages }: InfiniteData<Page<Item>>) => pages.flatMap(({ items }) => items);
 
 export const bidListQuery = (scope: ListScope, filters: BidFilters = {}) =>
   infiniteQueryOptions({
@@ -65,7 +54,7 @@ export const listedCopies = (bidId: string) =>
     .findAll({ queryKey: ['bids', 'list'] })
     .flatMap(({ state }) => {
       const pages = state.data as InfiniteData<Page<ListedBid>> | undefined;
-      const bid = pages && endToEnd(pages).find(({ id }) => id === bidId);
+      const bid = pages && allItems(pages).find(({ id }) => id === bidId);
       return bid ? { bid, readAt: state.dataUpdatedAt } : [];
     })
     .sort((a, b) => b.readAt - a.readAt);

@@ -2,12 +2,10 @@ import type { DirectoryBuyer } from '@cropprice/core/bids/schemas';
 import { findDepartment } from '@cropprice/core/departments';
 import { matchesQuery } from '@cropprice/core/text';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import debounce from 'lodash.debounce';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { usePendingMarks } from '../buyer-marks';
 import { type DirectoryPart, directoryQuery } from '../queries';
-
-const TYPING_PAUSE_MS = 250;
+import { usePausedText } from '@/ui/usePausedText';
 
 /** "Eure-et-Loir (28)" */
 export function placeOf({ region }: DirectoryBuyer): string {
@@ -21,13 +19,7 @@ export function placeOf({ region }: DirectoryBuyer): string {
  */
 export function useDirectory(search: string, only?: DirectoryPart) {
   const marks = usePendingMarks();
-  const [asked, setAsked] = useState('');
-  const ask = useMemo(() => debounce(setAsked, TYPING_PAUSE_MS), []);
-  useEffect(() => {
-    ask(search.trim());
-    return () => ask.cancel();
-  }, [ask, search]);
-
+  const asked = usePausedText(search.trim());
   const whole = useInfiniteQuery(directoryQuery());
   const query = useInfiniteQuery(
     whole.hasNextPage ? directoryQuery(asked, only) : directoryQuery(),
