@@ -78,11 +78,11 @@ test('filters show what waiting pays, are remembered, and own up to what they hi
   await bidder('Coop Loin', 209, { region: '32' });
   await bidder('Négoce B', 207);
   const page = await open(server, farmer, onBids);
-  await expect(choice(page, `Dec ${year}`)).toContainText('209.00');
+  await expect(check(page, new RegExp(`^Dec ${year}`))).toContainText('209.00');
 
   await check(page, 'My region').click();
-  await expect(choice(page, `Dec ${year}`)).toContainText('207.00');
-  await choice(page, `Oct ${year}`).click();
+  await expect(check(page, new RegExp(`^Dec ${year}`))).toContainText('207.00');
+  await check(page, new RegExp(`^Oct ${year}`)).click();
   await page.reload();
   await expectOrder(page, ['Coop A']);
   await expect(rows(page)).toContainText('Best of these');

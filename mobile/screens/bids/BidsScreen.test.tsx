@@ -54,7 +54,7 @@ test('bids are ranked by net price, with their sum, in French', async () => {
 test('a filter that empties the list is named, and one that hides the best bid says so', async () => {
   const year = await openBids();
   fireEvent.press(screen.getByLabelText('Follow Coop A'));
-  fireEvent.press(screen.getByRole('radio', { name: `Dec ${year}` }));
+  fireEvent.press(screen.getByRole('checkbox', { name: `Dec ${year}` }));
   fireEvent.press(screen.getByText('Followed'));
   fireEvent.press(await screen.findByText(`Remove “Dec ${year}”`));
   await expectOrder('Coop A');

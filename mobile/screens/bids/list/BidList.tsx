@@ -87,7 +87,8 @@ export function BidList({ scope, aside }: Props) {
     release();
   }
 
-  const invitesQuote = known && list.groups.length === 0;
+  // An empty list has buttons of its own, which this one would cover.
+  const canAdd = !known || list.partial || rows.length > 0;
   return (
     <>
       <OfflineBanner pricesAt={list.pricesAt} />
@@ -117,7 +118,7 @@ export function BidList({ scope, aside }: Props) {
             className="absolute top-2 self-center shadow-md"
           />
         )}
-        {!!cropId && !invitesQuote && (
+        {!!cropId && canAdd && (
           <AddButton
             label={t('quote.add')}
             onPress={() => navigation.navigate('NewQuote', { cropId })}

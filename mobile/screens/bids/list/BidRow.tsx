@@ -101,7 +101,7 @@ export const BidRow = memo(function BidRow({ bid, rank, now, onOpen }: Props) {
           </View>
         </View>
         {(flag ?? own) && (
-          <View className="absolute -top-2.5 left-3 flex-row gap-1">
+          <View className="absolute bottom-full left-3 -mb-2.5 flex-row gap-1">
             {flag && <RowFlag name={flag} />}
             {own && <QuoteFlag quoteId={bid.id} />}
           </View>

@@ -1,15 +1,14 @@
 import { monthSummaries } from '@cropprice/core/bids/filters';
-import { type ReactNode, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BuyerPicker } from './BuyerPicker';
 import type { BidListState } from './useBidList';
-import { MISSING, useFormat } from '@/i18n/format';
+import { useFormat } from '@/i18n/format';
 import { useProfile } from '@/store/store';
 import { ChoiceChip, Strip } from '@/ui/ChoiceChip';
 
 /** Each month with its best net, so that the farmer sees what waiting pays. */
 export function MonthChips({ list: { groups, filters, setFilters } }: { list: BidListState }) {
-  const { t } = useTranslation('bids');
   const format = useFormat();
   const department = useProfile().region;
   const picked = filters.deliveryMonth;
@@ -20,19 +19,15 @@ export function MonthChips({ list: { groups, filters, setFilters } }: { list: Bi
   }, [groups, filters, department]);
   // A month that was picked keeps its chip when its last bid goes.
   const months = [...new Set([...nets.keys(), ...(picked ? [picked] : [])])].sort();
-  const known = [...nets.values()].filter((net) => net !== null);
+  if (months.length === 0) return null;
 
   return (
     <Strip>
-      <ChoiceChip
-        label={t('filter.anyMonth')}
-        detail={known.length > 0 ? format.price(Math.max(...known)) : MISSING}
-        selected={!picked}
-        onPress={() => setFilters({ deliveryMonth: undefined })}
-      />
       {months.map((month) => (
         <ChoiceChip
           key={month}
+          role="checkbox"
+          icon={month === picked ? 'x' : undefined}
           label={format.month(month)}
           detail={format.price(nets.get(month))}
           selected={month === picked}
@@ -49,7 +44,7 @@ const shorten = (name: string) =>
     ? `${[...name].slice(0, LONGEST_CHIP_NAME).join('')}…`
     : name;
 
-export function BuyerChips({ list, children }: { list: BidListState; children?: ReactNode }) {
+export function BuyerChips({ list }: { list: BidListState }) {
   const { t } = useTranslation('bids');
   const department = useProfile().region;
   const [picking, setPicking] = useState(false);
@@ -73,7 +68,6 @@ export function BuyerChips({ list, children }: { list: BidListState; children?: 
         />
         <ChoiceChip {...toggle('followed')} />
         {Boolean(department ?? filters.myRegion) && <ChoiceChip {...toggle('myRegion')} />}
-        {children}
       </Strip>
       {picking && <BuyerPicker list={list} onClose={() => setPicking(false)} />}
     </>

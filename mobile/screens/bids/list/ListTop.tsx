@@ -6,7 +6,7 @@ import type { BidListState } from './useBidList';
 import { useFarmerNavigation } from '@/app/navigation';
 import { useFormat } from '@/i18n/format';
 import { useProfile } from '@/store/store';
-import { Button } from '@/ui/Button';
+
 import { DemoChip } from '@/ui/DemoChip';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -57,22 +57,7 @@ export function ListTop({ list, cropId }: Props) {
   return (
     <View className="pt-1">
       <MonthChips list={list} />
-      <BuyerChips list={list}>
-        {!!cropId && (
-          <>
-            <Button
-              look="link"
-              label={t('directory.title')}
-              onPress={() => navigation.navigate('Buyers')}
-            />
-            <Button
-              look="link"
-              label={t('quotes.title')}
-              onPress={() => navigation.navigate('Quotes', { cropId })}
-            />
-          </>
-        )}
-      </BuyerChips>
+      <BuyerChips list={list} />
       <View className="min-h-8 flex-row flex-wrap items-center justify-between gap-x-2 px-4">
         <View className="shrink flex-row flex-wrap items-center gap-x-2">
           <Text role="status" variant="caption" color="muted">

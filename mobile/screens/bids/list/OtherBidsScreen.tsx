@@ -31,10 +31,7 @@ function OtherBids({ crop, campaign, grade }: OtherBidsParams & { crop: Crop }) 
 
   return (
     <Screen>
-      <Header
-        title={t('others.title')}
-        subtitle={t('others.subtitle', { crop: `${cropName(crop)} ${crop.campaign}` })}
-      />
+      <Header title={cropName({ cropType: crop.cropType })} subtitle={t('others.title')} />
       <Strip>
         {others.map((other) => (
           <ChoiceChip

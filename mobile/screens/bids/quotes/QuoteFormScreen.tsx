@@ -11,6 +11,7 @@ import { deliveryMonths, quoteFormSchema, quoteValues } from './quote-form';
 import { QuotePriceField } from './QuotePriceField';
 import { useKnownBuyers } from './useKnownBuyers';
 import { type LocalQuote, type QuoteParams, WithQuote } from './WithQuote';
+import { useFarmerNavigation } from '@/app/navigation';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/i18n';
 import { useCropName } from '@/i18n/useCropName';
@@ -20,11 +21,13 @@ import { DateField } from '@/ui/form/DateField';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { PickerField } from '@/ui/form/PickerField';
 import { NumberField, TextField } from '@/ui/form/TextField';
+import { IconButton } from '@/ui/IconButton';
 import { SectionCaption } from '@/ui/Section';
 import { showToast } from '@/ui/Toast';
 
 function QuoteForm({ crop, stored }: { crop: Crop; stored?: LocalQuote }) {
   const { t } = useTranslation('bids');
+  const navigation = useFarmerNavigation();
   const format = useFormat();
   const language = useLanguage();
   const kind = stored ?? crop;
@@ -54,6 +57,15 @@ function QuoteForm({ crop, stored }: { crop: Crop; stored?: LocalQuote }) {
       subtitle={t('quote.subtitle', { crop: `${useCropName()(kind)} ${kind.campaign}` })}
       form={form}
       save={save}
+      action={
+        !stored && (
+          <IconButton
+            icon="clock"
+            label={t('quotes.link')}
+            onPress={() => navigation.navigate('Quotes', { cropId: crop.id })}
+          />
+        )
+      }
     >
       <RefusalBanner record={stored} />
       <View className="gap-1">

@@ -37,7 +37,9 @@ function Standing({ bid, crop }: Omit<Props, 'now'>) {
   const isBest = best.id === bid.id;
   const lower = isBest ? bestBid(bids.filter((other) => other.buyerName !== bid.buyerName)) : bid;
   const rival = isBest ? lower : best;
-  const { gapEurT, gapEur } = gapToBest(lower ?? best, best, unsoldTonnes);
+  // A quote is only good for its own tonnes.
+  const tonnes = Math.min(unsoldTonnes, best.tonnes ?? Infinity);
+  const { gapEurT, gapEur } = gapToBest(lower ?? best, best, tonnes);
   // A hidden buyer's bid, opened from an old link, can stand above the best.
   if (gapEurT < 0) return null;
   const gap = t(gapEurT ? 'compare.below' : 'compare.level', {
@@ -60,7 +62,9 @@ function Standing({ bid, crop }: Omit<Props, 'now'>) {
           <Text variant="small" color="body">
             {t(isBest ? 'compare.more' : 'compare.less', {
               euros: format.wholeEuros(gapEur),
-              tonnes: format.tonnes(unsoldTonnes),
+              on: t(tonnes < unsoldTonnes ? 'compare.onQuoted' : 'compare.onUnsold', {
+                tonnes: format.tonnes(tonnes),
+              }),
             })}
           </Text>
         )}
@@ -123,8 +127,10 @@ export function BidComparison({ bid, crop, now }: Props) {
       <View className="px-1">
         {tonnes > 0 && (
           <FigureRow
-            label={t(bid.tonnes ? 'compare.worthQuoted' : 'compare.worth', {
-              tonnes: format.tonnes(tonnes),
+            label={t('compare.worth', {
+              on: t(bid.tonnes ? 'compare.onQuoted' : 'compare.onUnsold', {
+                tonnes: format.tonnes(tonnes),
+              }),
             })}
             value={format.wholeEuros(total)}
           />

@@ -37,7 +37,7 @@ function Sum({ bid }: { bid: ListedBid }) {
   return (
     <View className="mt-2 border-t border-line pt-1.5">
       <FigureRow
-        label={t('sell.price', { month: format.month(bid.deliveryMonth) })}
+        label={t('field.price')}
         note={bid.basePriceEurT === null ? undefined : baseJuillet}
         value={format.price(bid.priceEurT)}
       />
@@ -79,7 +79,10 @@ export function BidPrice({ bid, unsent }: { bid: ListedBid; unsent?: boolean }) 
         </Text>
         <Change eurT={priceMoveEurT(bid) || null} />
       </View>
-      <View className="mt-1 flex-row flex-wrap gap-1.5">
+      <View className="mt-0.5 flex-row flex-wrap items-center gap-1.5">
+        <Text variant="small" color="body" className="shrink grow">
+          {[format.month(bid.deliveryMonth), bid.site].filter(Boolean).join(' · ')}
+        </Text>
         {own && <Chip tone="blue" icon="lock" label={t('quote.private')} />}
         {unsent && <Chip tone="amber" icon="clock" label={t('flag.unsent')} />}
         <DemoChip />

@@ -13,9 +13,8 @@ export function BidTerms({ bid }: { bid: ListedBid }) {
   const wholeDay = Date.parse(bid.expiresAt) === endOfParisDay(lastDay).getTime();
 
   const rows = {
-    month: format.month(bid.deliveryMonth),
     delivery: bid.ownerFarmerId === null && t(`terms.${bid.terms}`),
-    site: bid.site,
+
     tonnes: bid.tonnes && format.tonnes(bid.tonnes),
     date: bid.date && format.day(bid.date),
     pricedAt: !bid.date && format.moment(bid.pricedAt),
