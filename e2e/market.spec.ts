@@ -1,6 +1,7 @@
 // The market's views on the demo, which has every series. Its prices move, so tests read them.
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { parisDay } from '@cropprice/core/dates';
+import { addDays, parisDay } from '@cropprice/core/dates';
 import { listedMaturities } from '@cropprice/core/market/contracts';
 import type { Page } from '@playwright/test';
 import { button, expect, expectAccessible, shown, test, waitUntilInstalled } from './fixtures';
@@ -150,6 +151,46 @@ test('the place is remembered, and its series is shared as CSV', async ({ demo, 
   const rows = (await readFile(await (await download).path(), 'utf8')).trim().split('\r\n');
   expect(rows.length).toBeGreaterThan(200);
   expect(rows[1]).toMatch(/^[\d-]{10};physical;wheat;La Pallice;\d+,\d\d;/);
+});
+
+test('Crop Detail marks the best net bid, the target and the farmer’s sales', async ({
+  demo,
+  open,
+}) => {
+  const farmer = await demoPerson(demo, 'farmer');
+  const [{ cropId, targetPriceEurT }] = (await farmer.get('/strategies')).items;
+  const sale = {
+    id: randomUUID(),
+    cropId,
+    buyerName: 'Moulin d’Illiers',
+    date: addDays(parisDay(new Date()), -400),
+    tonnes: 12.5,
+    priceEurT: 201,
+    channel: 'phone',
+  };
+  await farmer.post('/sync', { sales: [{ ...sale, updatedAt: new Date().toISOString() }] });
+  const page = await openMarket(demo, open, `/crops/${cropId}?tab=market`, {
+    viewport: SMALL_PHONE,
+  });
+  await expect(chart(page)).toBeInViewport({ ratio: 1 });
+
+  const legend = page.getByTestId('chart-legend');
+  await expect(legend).toContainText(`Target ${targetPriceEurT.toFixed(2)}`);
+  await expect(async () => {
+    const { best } = await farmer.get(`/bids/summary?cropId=${cropId}`);
+    expect(await legend.textContent()).toContain(`Best net bid ${best.netPriceEurT.toFixed(2)}`);
+  }).toPass({ timeout: 20_000 });
+
+  await range(page, '5Y').click();
+  await expect(legend).toContainText('My sales');
+  await expectAccessible(page);
+  // The crosshair is drawn to a sale, so sweeping the chart at a finger's width finds it.
+  const readings = [];
+  for (let x = 180; x < 260; x += 8) {
+    await chart(page).hover({ position: { x, y: 100 } });
+    readings.push(await readout(page).textContent());
+  }
+  expect(readings.join()).toMatch(/My sales201\.0012\.5\st · Moulin d’Illiers/);
 });
 
 test('the forward curve, the basis and past campaigns are one tap away', async ({ demo, open }) => {

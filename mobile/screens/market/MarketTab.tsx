@@ -1,5 +1,6 @@
 import type { Crop } from '@cropprice/core/farm/schemas';
 import { useMemo } from 'react';
+import { useCropSales } from '../sales/queries';
 import { useTargetPrice } from '../strategy/queries';
 import { CropMarket } from './CropMarket';
 import { MarketPage } from './MarketPage';
@@ -8,7 +9,8 @@ import { MarketPage } from './MarketPage';
 export function MarketTab({ crop }: { crop: Crop }) {
   const { id, cropType, campaign } = crop;
   const targetEurT = useTargetPrice(id);
-  const own = useMemo(() => ({ targetEurT, sales: [] }), [targetEurT]);
+  const sales = useCropSales(id);
+  const own = useMemo(() => ({ targetEurT, sales }), [targetEurT, sales]);
   return (
     <MarketPage>
       {(overview) => <CropMarket {...{ overview, cropType, campaign, own }} />}

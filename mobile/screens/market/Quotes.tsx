@@ -7,7 +7,7 @@ import { MaturityPicker } from './MaturityPicker';
 import { PlacePill } from './PlacePill';
 import { PriceAge, PriceStatus } from './PriceAge';
 import { pricesOf, useMaturities } from './queries';
-import { marketColors, type QuotedSeries, type Selection } from './selection';
+import { hasExpired, marketColors, type QuotedSeries, type Selection } from './selection';
 import { SeriesPill } from './SeriesPill';
 import { useSeriesName } from './useSeriesName';
 import { useFormat } from '@/i18n/format';
@@ -67,7 +67,8 @@ export function Quotes({ overview, selection, onMaturity }: Props) {
   const futuresLead = selection.lead === chosen;
 
   // The overview leaves out expired contracts.
-  const expired = useMaturities(chosen?.cropType).data?.expired;
+  const expired = useMaturities(chosen && hasExpired(chosen, today) ? chosen.cropType : undefined)
+    .data?.expired;
   const lastQuote = expired?.find(({ maturity }) => maturity === chosen?.series)?.latest ?? null;
   const futures = chosen && { ...chosen, latest: chosen.latest ?? lastQuote };
   const lead = futures && futuresLead ? futures : physical;
