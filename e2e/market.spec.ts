@@ -197,6 +197,7 @@ test('the forward curve, the basis and past campaigns are one tap away', async (
   const page = await openMarket(demo, open);
   await button(page, /^Forward curve/).click();
   await expect(chart(page)).toHaveAccessibleName('Forward curve');
+  await expect(shown(page, /^\d{4} harvest: \w+ \d{4} pays/)).toBeVisible();
   expect(await page.getByTestId('curve-row').count()).toBeGreaterThan(4);
   await expectAccessible(page);
 

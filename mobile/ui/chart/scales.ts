@@ -14,7 +14,7 @@ export const clamp = (value: number, low: number, high: number): number =>
 /** A flat line stands in the middle of this many cents. */
 const LEAST_PRICE_SPAN = 200;
 /** How far the axis stretches for a level: this many times the prices' span, or this share of them. */
-const LEVEL_REACH = { spans: 1.5, share: 0.04 };
+const LEVEL_REACH = { spans: 1.5, share: 0.025 };
 
 /** Holds every price, and the levels that are near enough not to flatten the line. */
 export function priceDomain(prices: readonly Cents[], levels: readonly Cents[]): Interval {

@@ -29,7 +29,9 @@ function Contracts({ curve, lastDay }: { curve: readonly CurvePoint[]; lastDay: 
       {curve.map(({ maturity, campaign, cents, spread, day, stale }, index) => (
         <Fragment key={maturity}>
           {campaign !== curve[index - 1]?.campaign && (
-            <SectionCaption title={t('maturity.harvest', { year: harvestYear(campaign) })} />
+            <View className={index > 0 ? 'mt-2' : ''}>
+              <SectionCaption title={t('maturity.harvest', { year: harvestYear(campaign) })} />
+            </View>
           )}
           <View accessible testID="curve-row" className="min-h-11 flex-row items-center gap-3 py-1">
             <View className="flex-1">
@@ -77,7 +79,7 @@ export function CurveView(props: InsightProps) {
       ],
       ticks: points.map(({ time, maturity }) => ({
         time,
-        label: format.dayAs(firstDayOf(maturity), 'MMM yy'),
+        label: format.month(maturity),
       })),
       titleOf: ({ maturity }) => format.month(maturity),
       noteOf: ({ day }) => t('priceOf', { day: format.shortDay(day) }),

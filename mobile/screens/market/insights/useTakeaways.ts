@@ -1,4 +1,5 @@
 import { toEuros } from '@cropprice/core/amounts';
+import { harvestYear } from '@cropprice/core/campaign';
 import type { BasisPoint } from '@cropprice/core/market/basis';
 import type { CurvePoint } from '@cropprice/core/market/curve';
 import { useTranslation } from 'react-i18next';
@@ -9,18 +10,20 @@ export function useTakeaways() {
   const { t } = useTranslation('market');
   const format = useFormat();
   return {
+    /** Grain in store can wait only for its own harvest's maturities, so those are compared. */
     curve(curve: readonly CurvePoint[]): string {
       const fresh = curve.filter(({ stale }) => !stale);
-      const [nearest] = curve;
-      const [best] = fresh.sort((a, b) => b.cents - a.cents);
-      if (!nearest || !best || curve.length < 2) return t('curve.about');
-      const values = { nearest: format.month(nearest.maturity), best: format.month(best.maturity) };
-      return best.spread > 0
-        ? t('curve.laterPaysMore', {
-            ...values,
-            spread: format.pricePerTonne(toEuros(best.spread)),
-          })
-        : t('curve.nearestPaysMost', values);
+      const nearest = fresh.find(({ campaign }, index) => campaign === fresh[index + 1]?.campaign);
+      const [best] = fresh
+        .filter(({ campaign }) => campaign === nearest?.campaign)
+        .sort((a, b) => b.cents - a.cents);
+      if (!nearest || !best) return t('curve.about');
+      return t(best.cents > nearest.cents ? 'curve.laterPaysMore' : 'curve.nearestPaysMost', {
+        year: harvestYear(nearest.campaign),
+        nearest: format.month(nearest.maturity),
+        best: format.month(best.maturity),
+        spread: format.pricePerTonne(toEuros(best.cents - nearest.cents)),
+      });
     },
     /** −17,00 vs Déc. 2026 */
     basis: ({ cents, maturity }: BasisPoint): string =>
