@@ -50,7 +50,6 @@ export const sheetOptions = z.object({
 export type SheetOptions = z.output<typeof sheetOptions>;
 
 export const sheetChanges = ['changed', 'new', 'unchanged'] as const;
-export type SheetChange = (typeof sheetChanges)[number];
 
 const unusualSchema = z.object({
   against: z.enum(['lastPrice', 'market']),
@@ -77,7 +76,6 @@ const sheetFaultSchema = z.object({
   values: z.record(z.string(), z.union([z.string(), z.number()])),
   message: z.string(),
 });
-export type SheetFault = z.infer<typeof sheetFaultSchema>;
 
 export const sheetReportSchema = z.object({
   counts: z.object({

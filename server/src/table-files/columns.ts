@@ -58,7 +58,7 @@ export const repeatedColumn = ({ line, cells }: Row, first: number, second: numb
   });
 
 /** A blank cell, or a mark that stands for one, such as `-`, `n/a` or `incoté`. */
-export const isNoValue = (text: string): boolean => text.length < 10 && NO_VALUE.test(fold(text));
+const isNoValue = (text: string): boolean => text.length < 10 && NO_VALUE.test(fold(text));
 
 /** Where a cell is, as the values of a `TableError`. */
 export function placeOf(header: Row, row: Row, position: number) {
