@@ -4,6 +4,8 @@ const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-nat
 module.exports = class extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    this.global.nodeFetch = fetch;
+    // Loading a test's modules can block for longer than the server keeps a connection open.
+    this.global.nodeFetch = (url, init) =>
+      fetch(url, { ...init, headers: { ...init?.headers, connection: 'close' } });
   }
 };
