@@ -1,3 +1,9 @@
+import { AnswerOfferScreen } from './AnswerOfferScreen';
+import { NewOfferScreen } from './NewOfferScreen';
+import { OfferScreen } from './OfferScreen';
+import { OffersScreen } from './OffersScreen';
+import type { Answer } from './queries';
+import { ReceivedOfferScreen } from './ReceivedOfferScreen';
 import type { Routes } from '@/app/routes';
 
 export type FarmerOfferParams = {
@@ -6,10 +12,16 @@ export type FarmerOfferParams = {
   Offer: { offerId: string };
 };
 export const farmerOfferRoutes: Routes<FarmerOfferParams> = {
-  Offers: { path: 'offers', screen: () => null },
-  NewOffer: { path: 'crops/:cropId/bids/:bidId/offer', screen: () => null },
-  Offer: { path: 'offers/:offerId', screen: () => null },
+  Offers: { path: 'offers', screen: OffersScreen },
+  NewOffer: { path: 'crops/:cropId/bids/:bidId/offer', screen: NewOfferScreen },
+  Offer: { path: 'offers/:offerId', screen: OfferScreen },
 };
 
-export type BuyerOfferParams = {};
-export const buyerOfferRoutes: Routes<BuyerOfferParams> = {};
+export type BuyerOfferParams = {
+  ReceivedOffer: { offerId: string };
+  AnswerOffer: { offerId: string; answer: Answer };
+};
+export const buyerOfferRoutes: Routes<BuyerOfferParams> = {
+  ReceivedOffer: { path: 'inbox/:offerId', screen: ReceivedOfferScreen },
+  AnswerOffer: { path: 'inbox/:offerId/:answer', screen: AnswerOfferScreen },
+};

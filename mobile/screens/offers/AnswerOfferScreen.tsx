@@ -1,0 +1,54 @@
+import {
+  MAX_OFFER_TEXT_LENGTH,
+  messageField,
+  type Offer,
+  rejectionInput,
+} from '@cropprice/core/offers/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { OfferCard } from './OfferCard';
+import { type Answer, decideOffer, useOffer } from './queries';
+import { DemoChip } from '@/ui/DemoChip';
+import { FormScreen } from '@/ui/form/FormScreen';
+import { TextField } from '@/ui/form/TextField';
+import { LoadedScreen } from '@/ui/LoadedScreen';
+
+const schemas = { accept: z.object({ reason: messageField }), reject: rejectionInput };
+
+function AnswerForm({ offer, answer }: { offer: Offer; answer: Answer }) {
+  const { t } = useTranslation('offers');
+  const form = useForm({ resolver: zodResolver(schemas[answer]), defaultValues: { reason: '' } });
+  return (
+    <FormScreen
+      title={t(`${answer}.title`)}
+      form={form}
+      save={({ reason }) => decideOffer(offer.id, answer, reason)}
+      saveLabel={t(`${answer}.confirm`)}
+      needsConnection
+    >
+      <OfferCard offer={offer} side="buyer" />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t(`${answer}.reason`)}
+        hint={t(`${answer}.hint`)}
+        optional={answer === 'accept'}
+        multiline
+        maxLength={MAX_OFFER_TEXT_LENGTH}
+      />
+      <DemoChip />
+    </FormScreen>
+  );
+}
+
+export function AnswerOfferScreen({ offerId, answer }: { offerId: string; answer: Answer }) {
+  // On the web, the address can be typed by hand.
+  const known = answer === 'accept' ? answer : 'reject';
+  return (
+    <LoadedScreen query={useOffer(offerId)}>
+      {(offer) => <AnswerForm offer={offer} answer={known} />}
+    </LoadedScreen>
+  );
+}

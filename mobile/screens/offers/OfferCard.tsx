@@ -1,0 +1,49 @@
+import type { Offer } from '@cropprice/core/offers/schemas';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { type Side, statusLooks, useOfferStatus } from './status';
+import { useOfferWords } from './useOfferWords';
+import { useFormat } from '@/i18n/format';
+import { useCropName } from '@/i18n/useCropName';
+import { Card } from '@/ui/Card';
+import { Chip } from '@/ui/Chip';
+import { Icon } from '@/ui/Icon';
+import { CropPicture } from '@/ui/pictures/CropPicture';
+import { Text } from '@/ui/Text';
+
+interface Props {
+  offer: Offer;
+  side: Side;
+  onPress?: () => void;
+}
+
+export function OfferCard({ offer, side, onPress }: Props) {
+  const { t } = useTranslation('offers');
+  const format = useFormat();
+  const words = useOfferWords();
+  const cropName = useCropName();
+  const status = useOfferStatus(offer);
+  return (
+    <Card onPress={onPress} className="flex-row items-center gap-3">
+      <CropPicture cropType={offer.cropType} size={44} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="heading" tabular>
+          {words.deal(offer)}
+        </Text>
+        <Text variant="small" color="body" numberOfLines={2}>
+          {words.otherParty(offer, side)}
+        </Text>
+        <Text variant="small" color="muted">
+          {`${cropName(offer)} · ${format.month(offer.deliveryMonth)}`}
+        </Text>
+        <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <Chip tone={statusLooks[status].tone} label={t(`status.${status}`)} />
+          <Text variant="caption" color="muted">
+            {format.moment(offer.decidedAt ?? offer.createdAt)}
+          </Text>
+        </View>
+      </View>
+      {onPress && <Icon name="chevron-right" color="muted" />}
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import { addDays, addMonths, parisDay, parisMonth } from '@cropprice/core/dates';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { InboxScreen } from './InboxScreen';
+import { NewOfferScreen } from './NewOfferScreen';
+import { buyerOfferRoutes, farmerOfferRoutes } from './routes';
+import { useSyncEngine } from '@/store/sync/lifecycle';
+import { renderScreen, server } from '@/test/render';
+
+async function newDeal() {
+  const [buyer, farmer] = [await server.buyer(), await server.farmer()];
+  const grain = { cropType: 'sorghum', grade: 'organic' };
+  const bid = await buyer.post('/bids', {
+    ...grain,
+    deliveryMonth: addMonths(parisMonth(new Date()), 1),
+    site: 'Voves',
+    priceEurT: 215,
+    expiresAt: addDays(parisDay(new Date()), 5),
+  });
+  const crop = await farmer.post('/crops', {
+    ...grain,
+    campaign: bid.campaign,
+    expectedTonnes: 100,
+  });
+  return { buyer, farmer, month: bid.deliveryMonth, ids: { bidId: bid.id, cropId: crop.id } };
+}
+
+function Form({ accountId, ...ids }) {
+  useSyncEngine(accountId);
+  return <NewOfferScreen {...ids} />;
+}
+
+async function pickDay(label: RegExp, day: number) {
+  fireEvent.press(screen.getByLabelText(label));
+  fireEvent.press(await screen.findByRole('radio', { name: new RegExp(`^${day} `) }));
+}
+
+test('faults stand beside their fields, and the confirmed offer is then pending', async () => {
+  const { farmer, month, ids } = await newDeal();
+  await renderScreen(<Form accountId={farmer.id} {...ids} />, {
+    as: farmer,
+    routes: farmerOfferRoutes,
+  });
+  fireEvent.changeText(await screen.findByLabelText('Tonnes'), '0');
+  await pickDay(/^Delivery from/, 5);
+  await pickDay(/^Delivery until/, 3);
+  fireEvent.press(screen.getByText('Send offer'));
+  expect(await screen.findByText(/^Tonnes must be above 0/)).toBeOnTheScreen();
+  expect(screen.getByText('Must not be before the first day')).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText('Tonnes'), '9,7');
+  await pickDay(/^Delivery until/, 8);
+  fireEvent.press(screen.getByText('Send offer'));
+  expect(await screen.findByText(/Total: 2,085\.50/)).toBeOnTheScreen();
+  await act(async () => fireEvent.press(screen.getByText('Send')));
+
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  expect((await farmer.get('/offers')).items).toMatchObject([
+    { tonnes: 9.7, deliveryPeriod: { start: `${month}-05`, end: `${month}-08` } },
+  ]);
+});
+
+test('the buyer accepts an offer from the inbox', async () => {
+  const { buyer, farmer, ids } = await newDeal();
+  await farmer.post('/offers', { ...ids, tonnes: 20, priceEurT: 215 });
+  await renderScreen(<InboxScreen />, { as: buyer, routes: buyerOfferRoutes });
+  fireEvent.press(await screen.findByText('Camille'));
+  fireEvent.press(await screen.findByText('Accept'));
+  fireEvent.press(await screen.findByText('Confirm the purchase'));
+
+  expect(await screen.findByText(/^The sale is recorded/)).toBeOnTheScreen();
+  expect((await farmer.get('/sales')).items).toHaveLength(1);
+});
