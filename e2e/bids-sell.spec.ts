@@ -80,7 +80,7 @@ test('from no buyer at all to a basis, a history and a price to check', async ({
     quotes: [{ ...futures, price: 171.19, time: new Date().toISOString() }],
   });
   const buyer = await bidder('Coop A', 148, { baseJuillet: true });
-  await buyer.patch(`/bids/${buyer.bid.id}`, { priceEurT: 150 });
+  await buyer.patch(`/bids/${buyer.bid.id}`, { priceEurT: 150, baseJuillet: true });
   await bidder('Trop Beau', 400);
   await expectOrder(page, ['Trop Beau', 'Coop A']);
   await expect(row(page, 'Trop Beau')).toContainText('check this price');

@@ -55,7 +55,7 @@ test('what a buyer does at the desk appears on the farmer’s screen without a r
   const desk = await open(server, buyer);
   await button(desk, /Voves/).click();
   await field(desk, 'Price').fill('212,50');
-  await button(desk, 'Save').click();
+  await button(desk, 'Publish').click();
   await expectOrder(page, ['Négoce B', 'Coop A']);
   await expect(row(page, 'Best bid')).toContainText(/212.50.*\+12.50/);
 
@@ -162,10 +162,9 @@ test('a long list is paged with nothing skipped, repeated or wrongly followed', 
     expect.soft([followed, new Set(ranks).size]).toEqual([0, ranks.length]);
     ranks.forEach((rank) => seen.add(rank));
     const firstUnseen = [...Array(121).keys()].find((rank) => !seen.has(rank));
-    if (await row(page, new RegExp(`Silo ${firstUnseen - 1}\\D`)).count())
-      await scrollBy(page, 500);
+    if (ranks.includes(firstUnseen - 1)) await scrollBy(page, 500);
     expect(seen.size).toBe(120);
-  }).toPass({ intervals: [50], timeout: 90_000 });
+  }).toPass({ intervals: [50], timeout: 60_000 });
 });
 
 test('rows do not move under a finger, or while the list is read further down', async ({
@@ -248,11 +247,11 @@ test('the directory puts the region first, and follows and hides buyers', async 
   await expectOrder(page, [far, near]);
 
   await button(page, 'Buyer directory').first().click();
-  await field(page, 'Name or department').fill(String(year));
+  await page.getByLabel('Name or department').fill(String(year));
   await expectOrder(page, [near, idle, far], 'buyer-row');
   await expectAccessible(page);
   await check(page, `Hide ${far}`).click();
-  await field(page, 'Name or department').fill(`etampes ${year}`);
+  await page.getByLabel('Name or department').fill(`etampes ${year}`);
   await check(page, `Follow ${near}`).click();
   await button(page, 'Back').click();
   await expectOrder(page, [near]);

@@ -55,7 +55,10 @@ export function BidList({ scope, aside }: Props) {
   const { t } = useTranslation('bids');
   const navigation = useFarmerNavigation();
   const list = useBidList(scope);
-  const { rows, restsAtTop, behind, release, handlers } = useSteadyRows(list.rows, list.filters);
+  const { rows, held, restsAtTop, behind, release, handlers } = useSteadyRows(
+    list.rows,
+    list.filters,
+  );
   const { onScroll, ...touchHandlers } = handlers;
   const onEndReached = usePaging(list.paged, rows.length);
   const { control } = useRefresh(() => refresh('bids', 'sync'));
@@ -100,7 +103,7 @@ export function BidList({ scope, aside }: Props) {
             data={rows}
             keyExtractor={idOf}
             renderItem={renderItem}
-            ListHeaderComponent={<ListTop list={list} cropId={cropId} />}
+            ListHeaderComponent={<ListTop list={list} held={held} cropId={cropId} />}
             ListFooterComponent={<ListEnd list={list} cropId={cropId} />}
             contentContainerStyle={contentStyle}
             maintainVisibleContentPosition={unanchored}

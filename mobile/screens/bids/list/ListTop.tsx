@@ -1,4 +1,5 @@
 import { matchesFilters } from '@cropprice/core/bids/filters';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BuyerChips, MonthChips } from './Filters';
@@ -12,13 +13,25 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
+interface Props {
+  list: BidListState;
+  /** The rows must not move. */
+  held: boolean;
+  /** Set on a crop's own list, which links to what it leaves out. */
+  cropId?: string;
+}
+
 /** A filter set last week must not cost the farmer today's best bid. */
-function HiddenBest({ list }: { list: BidListState }) {
+function HiddenBest({ list, held }: Props) {
   const { t } = useTranslation('bids');
   const format = useFormat();
   const department = useProfile().region;
   const { best, filters, rows } = list;
-  if (!best || rows.length === 0 || matchesFilters(best, filters, department)) return null;
+  const hides = !!best && rows.length > 0 && !matchesFilters(best, filters, department);
+  // Coming or going, it would push the rows, so it waits with them.
+  const [shown, setShown] = useState({ hides, filters });
+  if (shown.filters !== filters || (shown.hides !== hides && !held)) setShown({ hides, filters });
+  if (!shown.hides || !best) return null;
   const price = format.pricePerTonne(best.netPriceEurT);
   return (
     <Touchable
@@ -38,13 +51,7 @@ function HiddenBest({ list }: { list: BidListState }) {
   );
 }
 
-interface Props {
-  list: BidListState;
-  /** Set on a crop's own list, which links to what it leaves out. */
-  cropId?: string;
-}
-
-export function ListTop({ list, cropId }: Props) {
+export function ListTop({ list, held, cropId }: Props) {
   const { t } = useTranslation('bids');
   const navigation = useFarmerNavigation();
   const department = useProfile().region;
@@ -58,7 +65,7 @@ export function ListTop({ list, cropId }: Props) {
     <View className="pt-1">
       <MonthChips list={list} />
       <BuyerChips list={list} />
-      <View className="min-h-8 flex-row flex-wrap items-center justify-between gap-x-2 px-4">
+      <View className="min-h-10 flex-row flex-wrap items-center justify-between gap-x-2 px-4">
         <View className="shrink flex-row flex-wrap items-center gap-x-2">
           <Text role="status" variant="caption" color="muted">
             {t('list.count', { count })}
@@ -80,7 +87,7 @@ export function ListTop({ list, cropId }: Props) {
           </Touchable>
         )}
       </View>
-      <HiddenBest list={list} />
+      <HiddenBest list={list} held={held} />
     </View>
   );
 }

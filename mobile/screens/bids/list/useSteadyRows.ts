@@ -69,5 +69,5 @@ export function useSteadyRows(fresh: ListedBid[], question: unknown) {
   }
   const behind =
     away && (rows.length !== fresh.length || rows.some((bid, index) => bid !== fresh[index]));
-  return { rows, restsAtTop, behind, release, handlers };
+  return { rows, held, restsAtTop, behind, release, handlers };
 }
