@@ -12,7 +12,7 @@ export function BestBidFigure({ crop }: { crop: Crop }) {
     <Figure
       label={t('best')}
       value={format.pricePerTonne(best?.netPriceEurT)}
-      note={best?.buyerName ?? (query.data && t('noBidYet'))}
+      note={best?.buyerName ?? (query.data && !query.hasNextPage ? t('noBidYet') : undefined)}
       color={best ? 'teal' : undefined}
     />
   );

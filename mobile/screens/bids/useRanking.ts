@@ -1,3 +1,4 @@
+import { isOpenAt } from '@cropprice/core/bids/expiry';
 import { arrangeBids, type ListSources, openQuotes } from '@cropprice/core/bids/list';
 import { bestBid } from '@cropprice/core/bids/order';
 import type { ListedBid } from '@cropprice/core/bids/schemas';
@@ -6,7 +7,7 @@ import { useCallback, useMemo } from 'react';
 import { usePendingMarks, withPendingFollow } from './buyer-marks';
 import { bestBidsQuery, bidListQuery, type ListScope, useTransportCosts } from './queries';
 import { useProfile } from '@/store/store';
-import { useRecords } from '@/store/sync/records';
+import { useRecords, useRecordsStatus } from '@/store/sync/records';
 import { useNow } from '@/ui/useNow';
 
 export const NO_BIDS: ListedBid[] = [];
@@ -26,11 +27,17 @@ export function useRanking(scope: ListScope) {
   const records = useRecords('negotiatedQuotes');
   const query = useInfiniteQuery(bidListQuery(scope));
   const { data: loaded = NO_BIDS, hasNextPage } = query;
+  const known = query.data !== undefined;
+  const synced = useRecordsStatus() === 'known';
 
-  const quotes = useMemo(
-    () => openQuotes(records, { cropType, campaign, grade }, farmerId, now),
-    [records, cropType, campaign, grade, farmerId, now],
-  );
+  const quotes = useMemo(() => {
+    const held = openQuotes(records, { cropType, campaign, grade }, farmerId, now);
+    if (synced) return held;
+    // Until a new device has synced, it knows of the other quotes only from the list.
+    const isMissing = (bid: ListedBid) =>
+      bid.ownerFarmerId && !records.some(({ id }) => id === bid.id);
+    return [...held, ...loaded.filter((bid) => isMissing(bid) && isOpenAt(bid, now))];
+  }, [records, synced, loaded, cropType, campaign, grade, farmerId, now]);
   const arrange = useCallback(
     (pages: Pages) =>
       arrangeBids({
@@ -47,10 +54,12 @@ export function useRanking(scope: ListScope) {
   const buried = hasNextPage && loaded.every((bid) => bid.checkPrice || bid.ownerFarmerId);
   const serverBests = useQuery({ ...bestBidsQuery, enabled: buried }).data;
   const best = useMemo(() => {
+    // Before the buyers' bids are known, a quote would pass for the best.
+    if (!known || (buried && !serverBests)) return null;
     const below = buried && serverBests?.find(({ cropId }) => cropId === scope.id)?.best;
     const ofThisList = below && below.campaign === campaign && below.grade === grade;
     return bestBid(ofThisList ? arrange({ loaded: [below], moreToLoad: false }) : bids);
-  }, [buried, serverBests, scope.id, campaign, grade, arrange, bids]);
+  }, [known, buried, serverBests, scope.id, campaign, grade, arrange, bids]);
 
   return { query, bids, best, quotes, arrange, marks, now };
 }

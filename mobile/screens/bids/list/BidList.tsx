@@ -71,7 +71,7 @@ export function BidList({ scope, aside }: Props) {
   }, [restsAtTop, scope, filters]);
 
   const { now, known } = list;
-  const bestId = aside || !known ? undefined : list.best?.id;
+  const bestId = aside ? undefined : list.best?.id;
   const bestShownId = useMemo(() => known && bestBid(list.rows)?.id, [known, list.rows]);
   const open = useCallback(
     (bidId: string) => navigation.navigate('Sell', { cropId: scope.id, bidId }),

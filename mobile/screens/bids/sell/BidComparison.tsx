@@ -30,9 +30,9 @@ function Standing({ bid, crop }: Omit<Props, 'now'>) {
   const { t } = useTranslation('bids');
   const format = useFormat();
   const navigation = useFarmerNavigation();
-  const { best, bids, query } = useRanking(crop);
+  const { best, bids } = useRanking(crop);
   const { unsoldTonnes } = usePosition(crop);
-  if (!best || !query.data || bid.checkPrice) return null;
+  if (!best || bid.checkPrice) return null;
 
   const isBest = best.id === bid.id;
   const lower = isBest ? bestBid(bids.filter((other) => other.buyerName !== bid.buyerName)) : bid;
