@@ -45,7 +45,6 @@ export type BidFields = z.output<typeof bidFields>;
 export const bidInput = bidFields.extend({ id: idField.optional() });
 export type BidInput = z.input<typeof bidInput>;
 export const bidChanges = bidFields.partial();
-export type BidChanges = z.input<typeof bidChanges>;
 
 /** All that a buyer says in a bid, as it is stored. */
 export interface BidValues {

@@ -27,7 +27,7 @@ export const deliveryTerms = ['depart', 'rendu'] as const;
 export type DeliveryTerms = (typeof deliveryTerms)[number];
 export const termsField = z.enum(deliveryTerms, requiredOr('unknown_terms'));
 
-export const bidStatuses = ['open', 'closed', 'expired'] as const;
+const bidStatuses = ['open', 'closed', 'expired'] as const;
 export type BidStatus = (typeof bidStatuses)[number];
 
 /** A bid as its buyer published it. */

@@ -17,7 +17,7 @@ export const MAX_OFFER_TEXT_LENGTH = 1000;
 /** For one crop. */
 export const MAX_PENDING_OFFERS = 100;
 
-export const offerStatuses = ['pending', 'accepted', 'rejected', 'expired', 'withdrawn'] as const;
+const offerStatuses = ['pending', 'accepted', 'rejected', 'expired', 'withdrawn'] as const;
 export type OfferStatus = (typeof offerStatuses)[number];
 const statusField = z.enum(offerStatuses, requiredOr('invalid'));
 

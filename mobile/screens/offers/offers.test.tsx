@@ -1,5 +1,5 @@
 import { addDays, addMonths, parisDay, parisMonth } from '@cropprice/core/dates';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { InboxScreen } from './InboxScreen';
 import { NewOfferScreen } from './NewOfferScreen';
 import { buyerOfferRoutes, farmerOfferRoutes } from './routes';
@@ -51,7 +51,7 @@ test('faults stand beside their fields, and the confirmed offer is then pending'
   await pickDay(/^Delivery until/, 8);
   fireEvent.press(screen.getByText('Send offer'));
   expect(await screen.findByText(/Total: 2,085\.50/)).toBeOnTheScreen();
-  await act(async () => fireEvent.press(screen.getByText('Send')));
+  fireEvent.press(screen.getByText('Send'));
 
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
   expect((await farmer.get('/offers')).items).toMatchObject([
