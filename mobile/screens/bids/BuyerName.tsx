@@ -17,12 +17,13 @@ interface Props {
   name: string;
   verified: boolean;
   variant?: 'label' | 'heading';
+  className?: string;
 }
 
 /** The mark is a view of its own, so that no name can imitate it or push it out of sight. */
-export function BuyerName({ name, verified, variant = 'label' }: Props) {
+export function BuyerName({ name, verified, variant = 'label', className = '' }: Props) {
   return (
-    <View className="shrink flex-row items-center gap-1.5">
+    <View className={`shrink flex-row items-center gap-1.5 ${className}`}>
       <Text variant={variant} color="body" numberOfLines={2} className="shrink">
         {name}
       </Text>

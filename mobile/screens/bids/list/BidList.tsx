@@ -12,9 +12,11 @@ import { BidsPlaceholder } from './BidsPlaceholder';
 import { ListLinks } from './ListLinks';
 import { ListTop } from './ListTop';
 import { NoBids } from './NoBids';
+import { rowWriter } from './row-texts';
 import { type BidListState, useBidList } from './useBidList';
 import { useSteadyRows } from './useSteadyRows';
 import { useFarmerNavigation } from '@/app/navigation';
+import { useFormat } from '@/i18n/format';
 import { refresh } from '@/services/query-client';
 import { Button } from '@/ui/Button';
 import { AddButton } from '@/ui/IconButton';
@@ -24,6 +26,7 @@ import { LIST_END_SPACE } from '@/ui/theme';
 import { useRefresh } from '@/ui/useRefresh';
 
 const idOf = ({ id }: ListedBid) => id;
+const kindOf = ({ ownerFarmerId }: ListedBid) => (ownerFarmerId ? 'quote' : 'bid');
 const contentStyle = { paddingBottom: LIST_END_SPACE };
 // Anchored to its first row, the list would hide a new best bid above the top of the screen.
 const unanchored = { disabled: true };
@@ -53,6 +56,7 @@ interface Props {
 
 export function BidList({ scope, aside }: Props) {
   const { t } = useTranslation('bids');
+  const format = useFormat();
   const navigation = useFarmerNavigation();
   const list = useBidList(scope);
   const { rows, held, restsAtTop, behind, release, handlers } = useSteadyRows(
@@ -73,6 +77,7 @@ export function BidList({ scope, aside }: Props) {
   const { now, known } = list;
   const bestId = aside ? undefined : list.best?.id;
   const bestShownId = useMemo(() => known && bestBid(list.rows)?.id, [known, list.rows]);
+  const write = useMemo(() => rowWriter(t, format, now), [t, format, now]);
   const open = useCallback(
     (bidId: string) => navigation.navigate('Sell', { cropId: scope.id, bidId }),
     [navigation, scope.id],
@@ -80,9 +85,9 @@ export function BidList({ scope, aside }: Props) {
   const renderItem = useCallback(
     ({ item }: { item: ListedBid }) => {
       const rank = item.id === bestId ? 'best' : item.id === bestShownId ? 'bestShown' : undefined;
-      return <BidRow bid={item} rank={rank} now={now} onOpen={open} />;
+      return <BidRow bid={item} rank={rank} write={write} onOpen={open} />;
     },
-    [bestId, bestShownId, now, open],
+    [bestId, bestShownId, write, open],
   );
 
   function catchUp() {
@@ -102,6 +107,7 @@ export function BidList({ scope, aside }: Props) {
             testID="bid-list"
             data={rows}
             keyExtractor={idOf}
+            getItemType={kindOf}
             renderItem={renderItem}
             ListHeaderComponent={<ListTop list={list} held={held} cropId={cropId} />}
             ListFooterComponent={<ListEnd list={list} cropId={cropId} />}

@@ -1,14 +1,12 @@
 import { priceMoveEurT, transportNotSet } from '@cropprice/core/bids/pricing';
 import type { ListedBid } from '@cropprice/core/bids/schemas';
-import { DAY_MS } from '@cropprice/core/dates';
-import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ComponentProps, memo } from 'react';
 import { View } from 'react-native';
 import { Change } from '../../market/Change';
 import { BuyerName } from '../BuyerName';
 import { FollowStar } from '../FollowStar';
+import type { RowWriter } from './row-texts';
 import { PrivateMark, QuoteFlag, RowFlag } from './RowFlag';
-import { useFormat } from '@/i18n/format';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
@@ -16,42 +14,26 @@ interface Props {
   bid: ListedBid;
   /** The crop's best bid, or only the best of those that the filters show. */
   rank: 'best' | 'bestShown' | undefined;
-  now: Date;
+  write: RowWriter;
   onOpen: (bidId: string) => void;
 }
 
-function useRowTexts(bid: ListedBid, now: Date) {
-  const { t } = useTranslation('bids');
-  const format = useFormat();
-  const left = Date.parse(bid.expiresAt) - now.getTime();
-  const expiring = left < DAY_MS;
-
-  function sum() {
-    if (transportNotSet(bid)) return t('row.transportNotSet');
-    if (bid.transportDeductionEurT === null) return t('row.collected');
-    const figures = `${format.price(bid.priceEurT)} − ${format.price(bid.transportDeductionEurT)}`;
-    return bid.ownTransport ? t('row.ownTransport', { figures }) : figures;
-  }
-
-  function time() {
-    if (expiring) return t('row.expiresIn', { duration: format.duration(left) });
-    if (bid.date) return t('row.quotedOn', { day: format.shortDay(bid.date) });
-    return t('row.age', { duration: format.duration(now.getTime() - Date.parse(bid.pricedAt)) });
-  }
-
-  return {
-    net: format.price(bid.netPriceEurT),
-    sum: sum(),
-    month: format.month(bid.deliveryMonth),
-    place: [bid.tonnes && format.tonnes(bid.tonnes), bid.site].filter(Boolean).join(' · '),
-    time: time(),
-    expiring,
-  };
-}
+// A recycled row is drawn again at every step of a scroll, so the parts that repeat are kept.
+const Move = memo(Change);
+const unit = (
+  <Text variant="small" color="muted">
+    {'\u00a0€/t'}
+  </Text>
+);
+const Fact = memo(function Fact(props: ComponentProps<typeof Text>) {
+  return (
+    <Text variant="caption" color="muted" numberOfLines={1} className="text-right" {...props} />
+  );
+});
 
 /** Flags sit on the card's edge, so that gaining or losing one moves no row. */
-export const BidRow = memo(function BidRow({ bid, rank, now, onOpen }: Props) {
-  const texts = useRowTexts(bid, now);
+export const BidRow = memo(function BidRow({ bid, rank, write, onOpen }: Props) {
+  const texts = write(bid);
   const own = bid.ownerFarmerId !== null;
   const gone = bid.status !== 'open';
   const flag = gone ? 'gone' : bid.checkPrice ? 'checkPrice' : rank;
@@ -64,40 +46,33 @@ export const BidRow = memo(function BidRow({ bid, rank, now, onOpen }: Props) {
         onPress={() => onOpen(bid.id)}
         className={`gap-1.5 rounded-2xl border px-4 pb-3 pt-3.5 ${fill} ${border}`}
       >
-        <View className={`flex-row items-center justify-between gap-2 ${own ? '' : 'pr-8'}`}>
-          <BuyerName name={bid.buyerName} verified={bid.buyerVerified} />
-          {own && <PrivateMark />}
-        </View>
+        {own ? (
+          <View className="flex-row items-center justify-between gap-2">
+            <BuyerName name={bid.buyerName} verified={false} />
+            <PrivateMark />
+          </View>
+        ) : (
+          <BuyerName name={bid.buyerName} verified={bid.buyerVerified} className="pr-8" />
+        )}
         <View className="flex-row flex-wrap items-end gap-x-2">
           <View className="max-w-full">
             <View className="flex-row flex-wrap items-center gap-x-1.5">
               <Text variant="figure" color={gone ? 'muted' : 'ink'} tabular>
                 {texts.net}
-                <Text variant="small" color="muted">
-                  {'\u00a0€/t'}
-                </Text>
+                {unit}
               </Text>
-              <Change eurT={priceMoveEurT(bid) || null} small />
+              <Move eurT={priceMoveEurT(bid) || null} small />
             </View>
             <Text variant="small" color={transportNotSet(bid) ? 'amber' : 'muted'} tabular>
               {texts.sum}
             </Text>
           </View>
           <View className="min-w-24 flex-1">
-            <Text variant="tag" color="body" className="text-right">
+            <Fact variant="tag" color="body">
               {texts.month}
-            </Text>
-            <Text variant="caption" color="muted" numberOfLines={1} className="text-right">
-              {texts.place}
-            </Text>
-            <Text
-              variant="caption"
-              color={texts.expiring ? 'amber' : 'muted'}
-              numberOfLines={1}
-              className="text-right"
-            >
-              {texts.time}
-            </Text>
+            </Fact>
+            <Fact>{texts.place}</Fact>
+            <Fact color={texts.expiring ? 'amber' : 'muted'}>{texts.time}</Fact>
           </View>
         </View>
         {(flag ?? own) && (

@@ -3,7 +3,7 @@
 import { compareBids } from '@cropprice/core/bids/order';
 import type { ListedBid } from '@cropprice/core/bids/schemas';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 const SETTLE_MS = 700;
@@ -21,43 +21,44 @@ function inPlace(shown: ListedBid[], fresh: ListedBid[], end: ListedBid | undefi
   return [...kept, ...[...unplaced.values()].filter((bid) => !end || compareBids(bid, end) > 0)];
 }
 
-function useHold() {
-  const [moving, setMoving] = useState(false);
-  const [away, setAway] = useState(false);
-  const touched = useRef(false);
-  const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
+/** Where the list stands. It tells React only of a change, and not of every scroll event. */
+function watchPosition() {
+  const position = { fingerDown: false, moving: false, away: false };
+  let settling: ReturnType<typeof setTimeout> | undefined;
+  let notify = () => {};
 
-  const release = useCallback(() => {
-    clearTimeout(settling.current);
-    touched.current = false;
-    setMoving(false);
-    setAway(false);
-  }, []);
-  useEffect(() => () => clearTimeout(settling.current), []);
-
-  const handlers = useMemo(() => {
-    function stir(fingerDown: boolean) {
-      touched.current = fingerDown;
-      clearTimeout(settling.current);
-      setMoving(true);
-      if (!fingerDown) settling.current = setTimeout(() => setMoving(false), SETTLE_MS);
+  function update(changes: Partial<typeof position>) {
+    Object.assign(position, changes);
+    clearTimeout(settling);
+    if (position.moving && !position.fingerDown) {
+      settling = setTimeout(() => update({ moving: false }), SETTLE_MS);
     }
-    return {
-      onTouchStart: () => stir(true),
-      onTouchEnd: () => stir(false),
-      onTouchCancel: () => stir(false),
-      onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-        stir(touched.current);
-        setAway(nativeEvent.contentOffset.y > AWAY_FROM_TOP);
-      },
-    };
-  }, []);
-  return { restsAtTop: !moving && !away, away, release, handlers };
+    notify();
+  }
+  const touch = (fingerDown: boolean) => () => update({ fingerDown, moving: true });
+
+  return {
+    read: () => (position.away ? 'away' : position.moving ? 'moving' : 'resting'),
+    subscribe: (listener: () => void) => {
+      notify = listener;
+      return () => clearTimeout(settling);
+    },
+    release: () => update({ fingerDown: false, moving: false, away: false }),
+    handlers: {
+      onTouchStart: touch(true),
+      onTouchEnd: touch(false),
+      onTouchCancel: touch(false),
+      onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+        update({ moving: true, away: nativeEvent.contentOffset.y > AWAY_FROM_TOP }),
+    },
+  };
 }
 
 /** A new `question`, such as other filters, is answered at once. */
 export function useSteadyRows(fresh: ListedBid[], question: unknown) {
-  const { restsAtTop, away, release, handlers } = useHold();
+  const [{ subscribe, read, release, handlers }] = useState(watchPosition);
+  const position = useSyncExternalStore(subscribe, read);
+  const restsAtTop = position === 'resting';
   // What the farmer changes on another screen is in its place on coming back.
   const held = useIsFocused() && !restsAtTop;
   const [steady, setSteady] = useState({ rows: fresh, fresh, held, question });
@@ -68,6 +69,7 @@ export function useSteadyRows(fresh: ListedBid[], question: unknown) {
     setSteady({ rows, fresh, held, question });
   }
   const behind =
-    away && (rows.length !== fresh.length || rows.some((bid, index) => bid !== fresh[index]));
+    position === 'away' &&
+    (rows.length !== fresh.length || rows.some((bid, index) => bid !== fresh[index]));
   return { rows, held, restsAtTop, behind, release, handlers };
 }
