@@ -1,7 +1,7 @@
 import { addDays, parisDay } from '@cropprice/core/dates';
 import { tradingDayOnOrBefore } from '@cropprice/core/market/calendar';
 import { campaignOfContract, listedMaturities } from '@cropprice/core/market/contracts';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { BestFuturesFigure } from './BestFuturesFigure';
 import { MarketScreen } from './MarketScreen';
@@ -74,7 +74,8 @@ test('the chosen place is the one that is shared, and that the basis is of', asy
   fireEvent.press(screen.getByText('Moselle'));
   await screen.findByText(/^Moselle is a wholesale price/);
   fireEvent.press(screen.getByLabelText('Share as CSV'));
-  fireEvent.press(within(screen.UNSAFE_getByType(Modal)).getByText('Moselle'));
+  const sheet = within(screen.UNSAFE_getByType(Modal));
+  await act(async () => fireEvent.press(sheet.getByText('Moselle')));
   expect(shareCsv).toHaveBeenCalledWith(
     `rapeseed-moselle-1Y-${today}.csv`,
     expect.stringContaining(`${weeks[0]},physical,rapeseed,Moselle,470.00`),

@@ -61,7 +61,6 @@ export function useHistory(wanted: HistoryQuery | null) {
   });
   return { data: useMemo(() => data && unpackHistory(data), [data]), error, isFetching, refetch };
 }
-export type HistoryResult = ReturnType<typeof useHistory>;
 
 export const pricesOf = ({ crops }: MarketOverview, cropType: CropType): CropPrices =>
   crops.find((prices) => prices.cropType === cropType) ?? {

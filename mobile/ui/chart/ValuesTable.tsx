@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button } from '../Button';
+import { DemoChip } from '../DemoChip';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import type { ChartContent, Point } from './model';
@@ -11,7 +12,7 @@ import { useFormat } from '@/i18n/format';
 
 /** Rows come by the page: a screen reader cannot reach those that a virtual list leaves out. */
 const PAGE = 50;
-const COLUMN_WIDTH = { usual: 100, compact: 58 };
+const COLUMN_WIDTH = { usual: 100, compact: 66 };
 
 interface Props<P extends Point> {
   content: ChartContent<P>;
@@ -64,6 +65,9 @@ export function ValuesTable<P extends Point>({ content, oldestFirst, onClose }: 
 
   return (
     <Sheet title={content.label} onClose={onClose}>
+      <View className="px-6 pb-2">
+        <DemoChip />
+      </View>
       <ScrollView tabIndex={0}>
         <ScrollView horizontal tabIndex={0} contentContainerClassName="grow px-6">
           <View role="table" aria-label={content.label} className="grow">

@@ -23,7 +23,7 @@ const FEW_POINTS = 8;
 
 const tenths = (value: number) => Math.round(value * 10) / 10;
 
-export const dotAt = (x: number, y: number, r = DOT_RADIUS) =>
+const dotAt = (x: number, y: number, r = DOT_RADIUS) =>
   `M${tenths(x - r)} ${tenths(y)}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 
 export const diamondAt = (x: number, y: number, r = DIAMOND_RADIUS) =>

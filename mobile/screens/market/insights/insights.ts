@@ -5,8 +5,8 @@ import { useMemo } from 'react';
 import { pricesOf, useHistory } from '../queries';
 import { dailyPrices, longSeries, type Selection } from '../selection';
 
-export const insights = ['curve', 'basis', 'campaigns'] as const;
-export type Insight = (typeof insights)[number];
+const insights = ['curve', 'basis', 'campaigns'] as const;
+type Insight = (typeof insights)[number];
 
 export interface InsightProps {
   overview: MarketOverview;
