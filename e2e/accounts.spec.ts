@@ -1,41 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import {
-  button,
-  expect,
-  expectAccessible,
-  field,
-  shown,
-  test,
-  waitUntilInstalled,
-} from './fixtures';
+import { button, expect, field, shown, test, waitUntilInstalled } from './fixtures';
+import { typeCode } from './steps/accounts';
 
 const wheat = { cropType: 'wheat', campaign: '2030/31', expectedTonnes: 100 };
-
-async function typeCode(page, server, email) {
-  await field(page, 'E-mail address').fill(email);
-  await button(page, 'Send me a code').click();
-  await field(page, 'Sign-in code').fill(await server.codeFor(email));
-}
-
-test('acceptance check 1: skipping onboarding leaves an empty Dashboard', async ({
-  server,
-  open,
-}) => {
-  const page = await open(server, undefined, { language: null });
-  await button(page, 'English').click();
-  await expectAccessible(page);
-  await typeCode(page, server, `${randomUUID()}@example.org`);
-  await field(page, 'Your name').fill('Camille');
-  await button(page, 'Continue').click();
-  await button(page, 'Skip').click();
-
-  await expect(button(page, 'Add your first crop')).toBeVisible();
-  await expect(page.getByTestId('crop-card')).toHaveCount(0);
-  await expectAccessible(page);
-  await button(page, 'Add your first crop').click();
-  await expect(field(page, 'Farm name')).toBeVisible();
-  await expectAccessible(page);
-});
 
 test('a wrong code is named, and a buyer lands on Buyer Desk', async ({ server, open }) => {
   const page = await open(server);

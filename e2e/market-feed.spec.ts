@@ -1,46 +1,7 @@
 // The Market screen as prices arrive, stop and are missing. Each test feeds a server of its own.
-import { addDays, MINUTE_MS, parisDay, parisInstant } from '@cropprice/core/dates';
-import { tradingDayOnOrBefore } from '@cropprice/core/market/calendar';
-import { listedMaturities } from '@cropprice/core/market/contracts';
-import { button, expect, expectAccessible, shown, test, waitUntilInstalled } from './fixtures';
-
-// The server refuses quotes from the future, so the browser is set back to the last session.
-const today = parisDay(new Date());
-const session = tradingDayOnOrBefore(addDays(today, -1));
-const dayBefore = tradingDayOnOrBefore(addDays(session, -1));
-const maturity = listedMaturities('wheat', today)[1];
-const at = (hours: number, minutes: number) => parisInstant(session, hours * 60 + minutes);
-
-const futures = (price: number, time: Date | string) => ({
-  market: 'futures',
-  cropType: 'wheat',
-  maturity,
-  price,
-  time,
-});
-const physical = (cropType: string, region: string, price: number, time: string) => ({
-  market: 'physical',
-  cropType,
-  region,
-  price,
-  time,
-});
-const feed = (server, ...quotes) => server.operator.post('/quotes', { quotes });
-
-async function openDuringSession(server, open) {
-  await feed(
-    server,
-    futures(210, dayBefore),
-    futures(212.5, at(11, 0)),
-    physical('wheat', 'Rouen', 204, dayBefore),
-  );
-  const page = await open(server, await server.farmer(), { path: '/market' });
-  await expect(page.getByRole('slider')).toBeVisible();
-  await page.clock.install({ time: at(11, 1) });
-  await page.reload();
-  await expect(shown(page, 'Updated 11:00')).toBeVisible();
-  return { page, quote: page.getByTestId('futures-quote') };
-}
+import { addDays, MINUTE_MS } from '@cropprice/core/dates';
+import { button, expect, expectAccessible, shown, test } from './fixtures';
+import { today, at, futures, physical, feed, openDuringSession } from './steps/market-feed';
 
 test('quotes arrive live, turn "delayed" as they age, and are polled without the stream', async ({
   ownServer,
@@ -73,34 +34,6 @@ test('quotes arrive live, turn "delayed" as they age, and are polled without the
   await page.clock.fastForward(MINUTE_MS);
   await expect(shown(page, /^Closed$/)).toBeVisible();
   await expect(shown(page, /^Updated \d+ \w+, 11:17$/)).toBeVisible();
-});
-
-test('acceptance check 11: with the feed blocked, cached prices show with their last update time', async ({
-  ownServer,
-  open,
-}) => {
-  const { page, quote } = await openDuringSession(ownServer, open);
-  await waitUntilInstalled(page);
-  const expectCachedPrices = async () => {
-    await expect(quote).toContainText('212.50');
-    await expect(shown(page, 'Updated 11:00')).toBeVisible();
-    await expect(page.getByTestId('chart-line').last()).toBeVisible();
-  };
-
-  const marketRoutes = /\/api\/v1\/market\//;
-  await page.context().route(marketRoutes, (route) => route.abort());
-  await page.reload();
-  const stuck = shown(page, /^Prices cannot be updated — showing those from .*\d\d:\d\d$/);
-  await expect(stuck).toBeVisible();
-  await expectCachedPrices();
-  await page.context().unroute(marketRoutes);
-  await button(page, 'Refresh').click();
-  await expect(stuck).toBeHidden();
-
-  await page.context().setOffline(true);
-  await page.reload();
-  await expect(shown(page, /^Offline — showing prices from 11:0\d$/)).toBeVisible();
-  await expectCachedPrices();
 });
 
 test('no price, one, a flat line, then old weekly prices with a gap and a peak', async ({

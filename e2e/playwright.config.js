@@ -21,7 +21,7 @@ export default defineConfig({
       ? [
           {
             name: 'postgres',
-            grep: /acceptance check \d+/,
+            testMatch: 'acceptance/*.spec.ts',
             use: { postgresUrl: process.env.TEST_DATABASE_URL },
           },
         ]

@@ -1,5 +1,5 @@
 import { currentCampaign, harvestYear } from '@cropprice/core/campaign';
-import { button, expect, expectAccessible, field, shown, test } from './fixtures';
+import { button, expect, expectAccessible, field, shown, test } from '../fixtures';
 
 test('acceptance check 5: a target below every past high is reached in 5 of 5', async ({
   ownServer: server,
