@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { BidAnnouncements } from '../bids/announcements';
 import { isAnyOf, momentOf } from '../bids/bids';
 import { bids } from '../bids/tables';
@@ -24,20 +24,59 @@ export async function mirrorFollow(
   await tellAlertsChanged(tx, context, userId);
 }
 
+const leadersBy = (amount: SQL) => sql`
+  select distinct on (crop_type, grade, site_key) * from published
+  order by crop_type, grade, site_key, ${amount} desc, delivery_month, id`;
+
+/**
+ * Ranking a whole sheet for each follower would cost their product. A follower's best bid either
+ * has the top price of a site with a private cost, or the top net of the best site without one.
+ */
+const shortlists = (buyerId: string, bidIds: string[]) => sql`
+  published as materialized (select * from ${bids} where ${isAnyOf(bids.id, bidIds)}),
+  counts as materialized (select crop_type, count(*) from published group by crop_type),
+  top_prices as materialized (${leadersBy(sql`price_cents`)}),
+  top_nets as materialized (
+    select * from published where id in (
+      select id from (
+        select id, row_number() over (
+          partition by crop_type, grade order by net_cents desc, delivery_month, id) as place
+        from (${leadersBy(sql`net_cents`)}) leaders
+      ) placed
+      where place <= 1 + (
+        select coalesce(max(count), 0) from (
+          select count(*) from transport_costs where buyer_id = ${buyerId} group by farmer_id
+        ) of_each_farmer)))`;
+
+const candidates = sql`
+  select * from top_nets union all
+  select * from top_prices where site_key = any(array(
+    select site_key from transport_costs
+    where farmer_id = alerts.user_id and buyer_id = follows.buyer_id))`;
+
+const isWanted = sql`
+  coalesce(bids.crop_type = alerts.crop_type, bids.crop_type = any(grown.types), true)`;
+
+const bidCount = sql`case when alerts.threshold_cents is null
+  then (select sum(count) from counts as bids where ${isWanted})
+  else (
+    select count(*) from published as bids left join transport_costs on ${costOfSite(alerts.userId)}
+    where ${isWanted} and ${farmerNetCents} >= alerts.threshold_cents) end`;
+
 /** Tells each follower once, of the published bid that nets them most. */
 export function fireBidAlerts(
   tx: Db,
   { buyerId, bidIds }: BidAnnouncements['bidsPublished'],
   context: Context,
 ): Promise<void> {
+  const moment = momentOf(context.clock());
   // A premium grade always nets more, so the grades that the farmer grows come first.
   const bestForAlert = sql`
     select bids.id, bids.crop_type, bids.campaign, bids.grade, bids.site, bids.delivery_month,
-      ${farmerNetCents} as net, count(*) over () as bid_count,
+      ${farmerNetCents} as net,
       coalesce(bids.crop_type || bids.grade = any(grown.grades), false) as is_grown_grade
-    from published as bids left join transport_costs on ${costOfSite(alerts.userId)}
-    where ${countsFor(alerts.userId, momentOf(context.clock()))}
-      and coalesce(bids.crop_type = alerts.crop_type, bids.crop_type = any(grown.types), true)
+    from (${candidates}) bids left join transport_costs on ${costOfSite(alerts.userId)}
+    where ${countsFor(alerts.userId, moment)} and ${isWanted}
       and ${farmerNetCents} >= coalesce(alerts.threshold_cents, 0)
     order by is_grown_grade desc, net desc, bids.delivery_month, bids.id limit 1`;
 
@@ -47,13 +86,13 @@ export function fireBidAlerts(
 
   return fireAlerts(tx, context, 'buyerBid', (isArmed) => ({
     due: sql`
-      with published as materialized (select * from ${bids} where ${isAnyOf(bids.id, bidIds)})
+      with ${shortlists(buyerId, bidIds)}
       select alerts.id, alerts.user_id, follows.buyer_id, best.net, best.is_grown_grade,
         jsonb_build_object(
           'type', alerts.type, 'cropType', best.crop_type, 'cropId', (${cropToOpen}),
           'bidId', best.id, 'buyerName', buyers.name, 'site', best.site,
           'deliveryMonth', best.delivery_month, 'netPriceEurT', best.net * 0.01,
-          'bidCount', best.bid_count) as news
+          'bidCount', ${bidCount}) as news
       from follows
       join buyers on buyers.id = follows.buyer_id
       join alerts on alerts.user_id = follows.farmer_id

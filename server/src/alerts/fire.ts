@@ -13,8 +13,11 @@ interface Rule {
   afterwards?: SQL;
 }
 
-/** Ends the select on `alerts`. Without it, one deleted meanwhile would fail the transaction. */
-export const keepingAlerts = sql`for key share of alerts`;
+/**
+ * Ends the select on `alerts`. Without it, one deleted meanwhile would fail the transaction. One
+ * that is being deleted is passed over, since waiting for it could deadlock.
+ */
+export const keepingAlerts = sql`for key share of alerts skip locked`;
 
 /**
  * Starts the cooldown of a rule's alerts and notifies their owners, in one statement. The upsert

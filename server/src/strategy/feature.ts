@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@cropprice/core/dates';
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { isAnyOf } from '../bids/bids';
-import { bids } from '../bids/tables';
+import { isAnyOf, momentOf, openAt } from '../bids/bids';
+import { isOpenQuote } from '../bids/quotes';
+import { bids, negotiatedQuotes } from '../bids/tables';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { crops } from '../farm/tables';
@@ -9,10 +10,16 @@ import type { Feature, Listeners } from '../feature';
 import { fireTrancheAlerts, fireWaitAlerts } from './alert-rules';
 import { seedStrategies } from './demo';
 import { marketsOf } from './market-prices';
-import { recountTranches } from './progress';
+import { lockTranches, recountTranches } from './progress';
 import { strategyRoutes } from './routes';
 import { strategies } from './tables';
-import { reviewStrategies, tellStrategyChanged, triggerOnBids, triggerOnMarket } from './triggers';
+import {
+  reviewStrategies,
+  tellStrategyChanged,
+  triggerOnBids,
+  triggerOnMarket,
+  withinReachOf,
+} from './triggers';
 
 const REVIEW_EVERY_MS = 5 * MINUTE_MS;
 
@@ -22,11 +29,12 @@ async function recount(tx: Db, context: Context, farmerId: string, cropIds: stri
     .select({ crop: crops })
     .from(strategies)
     .innerJoin(crops, eq(crops.id, strategies.cropId))
-    .where(and(eq(crops.farmerId, farmerId), isAnyOf(crops.id, cropIds)))
-    .orderBy(crops.id);
+    .where(and(eq(crops.farmerId, farmerId), isAnyOf(crops.id, cropIds)));
+  if (planned.length === 0) return false;
+  await lockTranches(tx, farmerId);
   for (const { crop } of planned) await recountTranches(tx, crop);
-  if (planned.length > 0) await tellStrategyChanged(tx, context, [farmerId]);
-  return planned.length > 0;
+  await tellStrategyChanged(tx, context, [farmerId]);
+  return true;
 }
 
 const on: Listeners = {
@@ -41,9 +49,9 @@ const on: Listeners = {
     await fireWaitAlerts(tx, context, moved);
   },
   async bidsPublished(tx, { bidIds }, context) {
-    const scope = sql`(crops.crop_type, crops.campaign, crops.grade) in (
-      select crop_type, campaign, grade from ${bids} where ${isAnyOf(bids.id, bidIds)})`;
-    await triggerOnBids(tx, context, scope);
+    const chosen = isAnyOf(bids.id, bidIds);
+    await triggerOnBids(tx, context, withinReachOf(chosen));
+    const scope = sql`crops.crop_type in (select crop_type from ${bids} where ${chosen})`;
     await fireTrancheAlerts(tx, context, scope);
   },
   async farmerBidsChanged(tx, { farmerId }, context) {
@@ -59,6 +67,9 @@ const on: Listeners = {
       await reviewStrategies(tx, context, eq(crops.id, cropId));
     }
   },
+  // Their tranches go with them.
+  cropDeleting: (tx, { farmerId }) => lockTranches(tx, farmerId),
+  accountPurging: (tx, { userId }) => lockTranches(tx, userId),
 };
 
 /**
@@ -68,7 +79,10 @@ const on: Listeners = {
 async function reviewAll(context: Context): Promise<void> {
   const { db } = context;
   const all = sql`true`;
-  await db.transaction((tx) => triggerOnBids(tx, context, all));
+  const now = context.clock();
+  const mayBeReached = sql`(${withinReachOf(openAt(now))} or crops.farmer_id in (
+    select farmer_id from ${negotiatedQuotes} where ${isOpenQuote(momentOf(now))}))`;
+  await db.transaction((tx) => triggerOnBids(tx, context, mayBeReached));
   await db.transaction(async (tx) =>
     triggerOnMarket(tx, context, await marketsOf(tx, context, all), all),
   );

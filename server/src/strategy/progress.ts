@@ -10,24 +10,34 @@ import { strategies, type TrancheRow, tranches } from './tables';
 export const unsoldKg: SQL = sql`(crops.expected_kg -
   (select coalesce(sum(${sales.kilograms}), 0) from ${sales} where ${countsToward(crops)}))`;
 
-/** A crop's tranches in order, locked in the order that every other writer uses. */
-export async function lockTranches(tx: Db, cropId: string): Promise<TrancheRow[]> {
+/**
+ * Take this before changing or deleting any tranche of a farmer. Quotes and bids lock tranches of
+ * many crops in the order of their ids, so locking crop by crop would deadlock with them.
+ */
+export async function lockTranches(tx: Db, farmerId: string): Promise<void> {
+  await tx.execute(sql`
+    select from tranches
+    join strategies on strategies.id = tranches.strategy_id
+    join crops on crops.id = strategies.crop_id
+    where crops.farmer_id = ${farmerId}
+    order by tranches.id for no key update of tranches`);
+}
+
+export function tranchesOf(tx: Db, cropId: string): Promise<TrancheRow[]> {
   const strategy = tx
     .select({ id: strategies.id })
     .from(strategies)
     .where(eq(strategies.cropId, cropId));
-  const rows = await tx
+  return tx
     .select()
     .from(tranches)
     .where(eq(tranches.strategyId, strategy))
-    .orderBy(tranches.id)
-    .for('no key update');
-  return rows.sort((a, b) => a.order - b.order);
+    .orderBy(tranches.order);
 }
 
-/** Works volumes and statuses out anew, so that an edited or deleted sale is taken back. */
+/** Works locked tranches out anew, so that an edited or deleted sale is taken back. */
 export async function recountTranches(tx: Db, crop: CropRow): Promise<void> {
-  const rows = await lockTranches(tx, crop.id);
+  const rows = await tranchesOf(tx, crop.id);
   if (rows.length === 0) return;
   const shares = rows.map(({ share }) => share);
   const sized = rows.map((row) => ({

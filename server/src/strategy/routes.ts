@@ -7,6 +7,7 @@ import { onlyRow } from '../db/database';
 import { ownedCrops } from '../farm/crops';
 import { crops } from '../farm/tables';
 import type { Api } from '../http/api';
+import { lockTranches } from './progress';
 import { readStrategies } from './read';
 import { saveStrategy } from './save';
 import { strategies } from './tables';
@@ -55,6 +56,7 @@ export function strategyRoutes(api: Api, context: Context): void {
     async ({ caller, params }, reply) => {
       await db.transaction(async (tx) => {
         const crop = await ownedCrops.lock(tx, params.id, caller.id);
+        await lockTranches(tx, caller.id);
         await tx.delete(strategies).where(eq(strategies.cropId, crop.id));
         await tellStrategyChanged(tx, context, [caller.id]);
       });

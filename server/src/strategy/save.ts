@@ -6,7 +6,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../context';
 import { type Db, onlyRow } from '../db/database';
 import { type CropRow, crops } from '../farm/tables';
-import { lockTranches, recountTranches } from './progress';
+import { lockTranches, recountTranches, tranchesOf } from './progress';
 import { strategies, type TrancheRow, tranches } from './tables';
 import { reviewStrategies, tellStrategyChanged } from './triggers';
 
@@ -24,7 +24,8 @@ function keepsItsTrigger(row: TrancheRow, trigger: Cents, plan: StrategyInput): 
 export async function saveStrategy(tx: Db, context: Context, crop: CropRow, plan: StrategyInput) {
   const { targetPriceEurT, sharesPct, windowStart, windowEnd } = plan;
   const fields = { targetCents: toCents(targetPriceEurT), windowStart, windowEnd };
-  const before = await lockTranches(tx, crop.id);
+  await lockTranches(tx, crop.farmerId);
+  const before = await tranchesOf(tx, crop.id);
   const { id: strategyId } = onlyRow(
     await tx
       .insert(strategies)

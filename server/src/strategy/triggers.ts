@@ -40,6 +40,21 @@ async function triggerTranches(tx: Db, context: Context, offered: SQL): Promise<
   );
 }
 
+/**
+ * The crops with an open tranche that the highest price among these bids would reach. No net is
+ * above its price, so this spares working out the best bid of all the others.
+ */
+export const withinReachOf = (chosenBids: SQL): SQL => sql`crops.id in (
+  select strategies.crop_id
+  from (
+    select crop_type, campaign, grade, max(price_cents) as cents from bids
+    where ${chosenBids} group by crop_type, campaign, grade
+  ) highest
+  join crops using (crop_type, campaign, grade)
+  join strategies on strategies.crop_id = crops.id
+  join tranches on tranches.strategy_id = strategies.id
+  where tranches.status = 'open' and tranches.trigger_cents <= highest.cents)`;
+
 // In these, `scope` is a condition on the crops table.
 
 export async function triggerOnMarket(tx: Db, context: Context, markets: CropMarket[], scope: SQL) {
