@@ -43,11 +43,15 @@ const textMatching = (test: (text: string) => boolean, code: ProblemCode) =>
   z.string(requiredOr(code)).refine(test, requiredOr(code));
 const inOurEra = (text: string) => text >= '1970' && text < '2100';
 
+/** Judged in UTC, the form in which it comes back. No time zone is 15 hours from there. */
+const isSoundInstant = (text: string) =>
+  inOurEra(new Date(text).toJSON() || '') && !/[+-](1[5-9]|2\d):\d\d$/.test(text);
+
 export const dayField = textMatching((text) => isDay(text) && inOurEra(text), 'not_a_day');
 export const monthField = textMatching((text) => isMonth(text) && inOurEra(text), 'not_a_month');
 export const instantField = z.iso
   .datetime({ offset: true, ...requiredOr('not_an_instant') })
-  .refine(inOurEra, problem('not_an_instant'));
+  .refine(isSoundInstant, problem('not_an_instant'));
 export const campaignField = textMatching(isCampaign, 'not_a_campaign');
 export const departmentField = textMatching(
   (code) => findDepartment(code) !== undefined,

@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import { type Cents, roundHalfUp, toCents } from '../amounts';
 import { type Campaign, campaignOfDelivery, campaignStart } from '../campaign';
-import type { CropType, Grade } from '../crop-types';
+import { type CropType, type Grade, gradesOf } from '../crop-types';
 import { type Month, monthOf } from '../dates';
 import {
   campaignField,
@@ -90,11 +90,19 @@ export function toBidValues(fields: BidFields): BidValues {
   };
 }
 
-type Checked = 'campaign' | 'deliveryMonth' | 'priceCents' | 'deductionCents' | 'expiresAt';
+type Checked =
+  | 'cropType'
+  | 'grade'
+  | 'campaign'
+  | 'deliveryMonth'
+  | 'priceCents'
+  | 'deductionCents'
+  | 'expiresAt';
 
 /** The rules that span fields or depend on the date, each fault named by its input field. */
 export function bidFaults(bid: Pick<BidValues, Checked>, now: Date): BidFault[] {
   const rules: [broken: boolean, path: keyof BidFields, message: ProblemCode][] = [
+    [!gradesOf(bid.cropType).includes(bid.grade), 'grade', 'grade_mismatch'],
     [bid.priceCents > toCents(MAX_PRICE_EUR_T), 'priceEurT', 'price_range'],
     [(bid.deductionCents ?? 0) > bid.priceCents, 'transportDeductionEurT', 'deduction_above_price'],
     [isPastMonth(bid.deliveryMonth, now), 'deliveryMonth', 'delivery_month_past'],

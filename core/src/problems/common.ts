@@ -37,6 +37,10 @@ export const commonProblems = {
     en: 'Must be wheat, durum, barley, corn, rapeseed, sunflower or sorghum',
     fr: 'Culture inconnue',
   },
+  grade_mismatch: {
+    en: 'This grade does not go with the crop',
+    fr: 'Cette qualité ne correspond pas à la culture',
+  },
   unknown_grade: { en: 'Must be standard, malting, oleic or organic', fr: 'Qualité inconnue' },
   euros_only: { en: 'Only EUR is supported', fr: 'Seul l’euro est pris en charge' },
   invalid_request: { en: '{{detail}}', fr: 'La demande est refusée : {{detail}}' },

@@ -31,10 +31,6 @@ export const deskProblems = {
   },
   sheet_formula_failed: { en: 'This formula has failed', fr: 'Cette formule est en erreur' },
   sheet_not_yes_or_no: { en: 'Write yes or no', fr: 'Écrivez oui ou non' },
-  sheet_grade_mismatch: {
-    en: 'This grade does not go with the crop',
-    fr: 'Cette qualité ne correspond pas à la culture',
-  },
   sheet_bid_repeated: {
     en: 'Line {{otherLine}} gives other figures for the same crop, month and site',
     fr: 'La ligne {{otherLine}} donne d’autres chiffres pour les mêmes culture, mois et site',

@@ -95,7 +95,7 @@ export function draftReader(
     const chosen = stated ?? special ?? 'standard';
     if ((special && special !== chosen) || !gradesOf(named.cropType).includes(chosen)) {
       const [at] = stated ? positions.grade : positions.crop;
-      faults.push(fault(row, at, 'sheet_grade_mismatch'));
+      faults.push(fault(row, at, 'grade_mismatch'));
     }
     return { cropType: named.cropType, grade: chosen };
   }

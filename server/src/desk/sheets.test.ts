@@ -167,7 +167,7 @@ describe('preview and apply', () => {
       [7, 'Livraison', 'delivery_month_past'],
       [7, 'Validité', 'expiry_past'],
       [8, undefined, 'sheet_bid_repeated'],
-      [10, 'Culture', 'sheet_grade_mismatch'],
+      [10, 'Culture', 'grade_mismatch'],
       [11, 'Validité', 'sheet_expiry_missing'],
       [12, 'Transport', 'sheet_formula_failed'],
     ]);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { toKilograms, toTonnes } from '@cropprice/core/amounts';
+import { gradesOf } from '@cropprice/core/crop-types';
 import {
   type Crop,
   type CropChanges,
@@ -10,7 +11,7 @@ import { eq } from 'drizzle-orm';
 import { ownedThrough } from '../access/ownership';
 import type { Context } from '../context';
 import { type Db, onlyRow } from '../db/database';
-import { Refusal } from '../http/refusal';
+import { invalidField, Refusal } from '../http/refusal';
 import { saveFarm } from './farms';
 import { type CropRow, crops } from './tables';
 
@@ -26,6 +27,11 @@ export const toCrop = (row: CropRow): Crop => ({
   cashNeedDate: row.cashNeedDate,
   updatedAt: row.updatedAt.toISOString(),
 });
+
+/** No buyer could bid on malting wheat, so such a crop's list would stay empty. */
+function checkGrade({ cropType, grade }: CropRow): void {
+  if (!gradesOf(cropType).includes(grade)) throw invalidField('grade', 'grade_mismatch');
+}
 
 async function announceChange(tx: Db, context: Context, { farmerId, id }: CropRow) {
   await context.announce(tx, 'cropChanged', { farmerId, cropId: id });
@@ -55,6 +61,7 @@ export async function addCrop(
   if ((await tx.$count(crops, eq(crops.farmerId, farmerId))) > MAX_CROPS) {
     throw new Refusal(409, 'too_many_crops', { limit: MAX_CROPS });
   }
+  checkGrade(crop);
   await announceChange(tx, context, crop);
   return crop;
 }
@@ -73,6 +80,7 @@ export async function changeCrop(
       .where(eq(crops.id, crop.id))
       .returning(),
   );
+  checkGrade(changed);
   await announceChange(tx, context, changed);
   return changed;
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { publishBid } from '../../test/advice';
 import { useTestServer } from '../../test/test-server';
 
 const server = useTestServer();
@@ -66,4 +67,18 @@ test('a change reaches the farmer’s other devices and nobody else', async () =
   await farmer.post('/crops', wheat);
   await expect.poll(() => own.messages).toContainEqual({ type: 'changed', topic: 'crops' });
   expect(other.messages.map(({ topic }) => topic)).not.toContain('crops');
+});
+
+test('a grade must go with its crop, on a farm as in a bid', async () => {
+  const [farmer, buyer] = [await server.farmer(), await server.buyer()];
+  const barley = { cropType: 'barley', grade: 'malting', campaign: '2026/27', expectedTonnes: 10 };
+  const { id } = await farmer.post('/crops', barley);
+  for (const write of [
+    () => farmer.post('/crops', { ...barley, cropType: 'wheat' }),
+    () => farmer.patch(`/crops/${id}`, { cropType: 'wheat' }),
+    () => publishBid(buyer, 200, { grade: 'malting' }),
+  ]) {
+    await expect(write()).rejects.toThrow('grade_mismatch');
+  }
+  expect((await farmer.get('/crops')).items).toMatchObject([barley]);
 });
