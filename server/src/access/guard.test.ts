@@ -1,25 +1,11 @@
 // Generated from the server's own list of routes, so a new route is covered without being named.
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { listRoutes } from '../../test/route-list';
 import { startTestServer, useTestServer } from '../../test/test-server';
-import { features } from '../features';
 import { buildApp } from '../http/app';
 
 const server = useTestServer();
-
-async function listRoutes() {
-  const routes = [];
-  const listing = features.map((feature) => ({
-    routes(api, context) {
-      api.addHook('onRoute', ({ method, routePath, config }) => {
-        if (method !== 'HEAD') routes.push({ method, path: routePath, access: config.access });
-      });
-      return feature.routes?.(api, context);
-    },
-  }));
-  await (await buildApp(server.context, listing)).close();
-  return routes;
-}
 
 const admits = (access, name) =>
   access === 'session' ? !['operator', 'nobody'].includes(name) : [access].flat().includes(name);
@@ -34,7 +20,7 @@ test('every route admits those that it declares, and refuses everyone else', asy
     agent: await server.agent(),
   };
   const wrong = [];
-  const guarded = (await listRoutes()).filter(({ access }) => access !== 'public');
+  const guarded = (await listRoutes(server.context)).filter(({ access }) => access !== 'public');
   for (const { method, path, access } of guarded) {
     for (const [name, person] of Object.entries(everyone)) {
       const url = path.replace(/:\w+/g, randomUUID());
@@ -53,7 +39,7 @@ test('every route admits those that it declares, and refuses everyone else', asy
 });
 
 test('only signing in and the stream’s handshake are public', async () => {
-  const open = (await listRoutes()).filter(({ access }) => access === 'public');
+  const open = (await listRoutes(server.context)).filter(({ access }) => access === 'public');
   expect(open.map(({ path }) => path).filter((path) => !path.startsWith('/auth/'))).toEqual([
     '/instance',
     '/live',
