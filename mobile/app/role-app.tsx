@@ -1,8 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import type { ComponentType, PropsWithChildren } from 'react';
-import { View } from 'react-native';
-import { type AnyRoutes, pathsOf, screensOf, stackOf } from './routes';
+import type { ComponentType } from 'react';
+import { type AnyRoutes, pathsOf, screenLayout, screensOf, stackOf } from './routes';
 import { usePush } from '@/services/push/usePush';
 import { TabBar, type TabItem } from '@/ui/TabBar';
 
@@ -13,11 +11,6 @@ export interface Flow {
 }
 
 const Tabs = createBottomTabNavigator();
-
-/** On the web, the other tabs stay in the page, where the keyboard would still reach them. */
-function TabPage({ children }: PropsWithChildren) {
-  return <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>{children}</View>;
-}
 
 /** One role's app: its main tabs at the bottom of a stack of all its other screens. */
 export function roleFlow<TabRoutes extends AnyRoutes>(
@@ -34,7 +27,7 @@ export function roleFlow<TabRoutes extends AnyRoutes>(
       <Tabs.Navigator
         backBehavior="history"
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+        screenLayout={screenLayout}
         tabBar={(props) => <TabBar {...props} items={items} />}
       >
         {tabScreens.map((screen) => (
