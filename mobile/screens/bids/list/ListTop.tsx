@@ -78,7 +78,7 @@ export function ListTop({ list, held, cropId }: Props) {
           <Touchable
             aria-label={t('others.link', { count: otherCount })}
             onPress={() => navigation.navigate('OtherBids', { cropId })}
-            className="-mb-2 min-h-12 flex-row items-center pb-2"
+            className="-my-1 min-h-12 flex-row items-center"
           >
             <Text variant="tag" color="teal">
               {t('others.short', { count: otherCount })}

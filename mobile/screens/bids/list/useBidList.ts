@@ -69,7 +69,7 @@ export function useBidList(scope: ListScope) {
     pricesAt: (paged.data ? paged : whole).dataUpdatedAt,
     others: summary?.others ?? [],
     buyerName: buyers.get(filters.buyerId ?? '') ?? choice.buyerName ?? '',
-    setFilters(changes: BidFilters) {
+    setFilters: (changes: BidFilters) => {
       const changed = { ...filters, ...changes };
       const buyerName = buyers.get(changed.buyerId ?? '') ?? choice.buyerName;
       choose({ filters: changed, buyerName });
