@@ -72,6 +72,41 @@ Blé;bio;2027-04;Bonneval;400;0;31/03/2027`);
   expect(await newsOf(farmer)).toMatchObject([{ site: 'Voves', netPriceEurT: 212, bidCount: 3 }]);
 });
 
+test('private costs at the best sites leave the next one best, whoever else follows', async () => {
+  const { farmer, buyer } = await follower();
+  const other = await server.farmer();
+  await other.put(`/follows/${buyer.buyerId}`);
+  const setCost = (person, site: string, costEurT: number) =>
+    person.put('/transport-costs', { buyerId: buyer.buyerId, site, costEurT });
+  await setCost(farmer, 'A', 30);
+  await setCost(farmer, 'B', 30);
+  await setCost(other, 'E', 0);
+  const [{ id }] = (await other.get('/alerts')).items;
+  await other.patch(`/alerts/${id}`, { threshold: 218.5 });
+
+  const rows = [
+    'A,04,220,0',
+    'A,05,219,0',
+    'B,04,218,0',
+    'C,04,217,0',
+    'D,04,216,0',
+    'E,04,215,0',
+    'E,05,225,20',
+  ];
+  const sheet = [
+    'crop,site,month,price,transport',
+    ...rows.map((row) => `wheat,${row.replace(',', ',2027-')}`),
+  ];
+  await buyer.attempt(
+    'POST',
+    '/desk/sheet/apply?expiresAt=2027-03-31',
+    Buffer.from(sheet.join('\n')),
+    { 'content-type': 'text/csv' },
+  );
+  expect(await newsOf(farmer)).toMatchObject([{ site: 'C', netPriceEurT: 217, bidCount: 7 }]);
+  expect(await newsOf(other)).toMatchObject([{ site: 'E', netPriceEurT: 225, bidCount: 3 }]);
+});
+
 test('a hidden buyer fires nothing', async () => {
   const { farmer, buyer, netsTold } = await follower();
   await farmer.put(`/hidden-buyers/${buyer.buyerId}`);
