@@ -1,7 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Button } from './Button';
+import { DialogLayer } from './DialogLayer';
 import { Text } from './Text';
 
 interface Question {
@@ -28,6 +29,8 @@ function subscribe(listener: () => void) {
 /** Asks in the app's own dialog: the system's `Alert` does nothing on the web. */
 export function confirm(question: Question): Promise<boolean> {
   open?.answer(false);
+  // On a small phone the keyboard would cover the buttons.
+  if (Keyboard.isVisible()) Keyboard.dismiss();
   return new Promise((resolve) => {
     const answer = (confirmed: boolean) => {
       show(undefined);
@@ -44,13 +47,7 @@ export function DialogHost() {
   const { title, message, confirmLabel, cancelLabel = t('cancel'), danger, answer } = question;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <DialogLayer label={title} onClose={() => answer(false)}>
       <View className="flex-1 items-center justify-center bg-scrim px-4 py-10">
         <ScrollView
           className="w-80 max-w-full grow-0 rounded-2xl bg-page"
@@ -80,6 +77,6 @@ export function DialogHost() {
           </View>
         </ScrollView>
       </View>
-    </Modal>
+    </DialogLayer>
   );
 }

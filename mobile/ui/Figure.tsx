@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
 import type { ColorName } from './theme';
 
@@ -9,10 +9,13 @@ interface Props {
   color?: ColorName;
 }
 
-/** A label over a value. Side by side in a row, figures share its width. */
+const PRICE_WIDTH = 112;
+
+/** A label over a value. Figures share a row's width, and stack when large text would split a price. */
 export function Figure({ label, value, note, color }: Props) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <View className="min-w-28 flex-1">
+    <View className="flex-1" style={{ minWidth: PRICE_WIDTH * Math.min(fontScale, 2) }}>
       <Text variant="caption" color="muted">
         {label}
       </Text>

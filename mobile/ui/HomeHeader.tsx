@@ -33,7 +33,7 @@ export function HomeHeader({ subtitle, children }: PropsWithChildren<{ subtitle?
         />
       </Touchable>
       <View className="flex-1 px-3">
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text role="heading" variant="title" numberOfLines={2}>
           {t('greeting', { name: displayName })}
         </Text>
         {!!subtitle && (

@@ -8,6 +8,8 @@ export function AboveKeyboard({ children }: PropsWithChildren) {
 
 export const PhoneInputProvider = AboveKeyboard;
 
+export const OnKeyboard = ({ children }: PropsWithChildren) => children;
+
 export function FieldScrollView({ children }: PropsWithChildren) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">

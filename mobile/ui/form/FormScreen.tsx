@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Header } from '../Header';
-import { FieldScrollView } from '../phone-input';
+import { FieldScrollView, OnKeyboard } from '../phone-input';
 import { Screen } from '../Screen';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSubmit } from './useSubmit';
@@ -75,15 +75,17 @@ export function FormScreen<Values extends FieldValues, Output, Saved>(
         {children}
         {footer?.(close)}
       </FormBody>
-      <View className="gap-2 border-t border-line px-6 py-3">
-        {!!summary && <Banner tone="red" message={summary} />}
-        <Button
-          label={saveLabel ?? t('save')}
-          busy={busy}
-          needsConnection={needsConnection}
-          onPress={submit}
-        />
-      </View>
+      <OnKeyboard>
+        <View className="gap-2 border-t border-line bg-page px-6 py-3">
+          {!!summary && <Banner tone="red" message={summary} />}
+          <Button
+            label={saveLabel ?? t('save')}
+            busy={busy}
+            needsConnection={needsConnection}
+            onPress={submit}
+          />
+        </View>
+      </OnKeyboard>
     </Screen>
   );
 }
