@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 import { type AnyRoutes, pathsOf, screenLayout, screensOf, stackOf } from './routes';
+import { useInstance } from '@/services/instance';
 import { usePush } from '@/services/push/usePush';
 import { TabBar, type TabItem } from '@/ui/TabBar';
 
@@ -23,6 +24,8 @@ export function roleFlow<TabRoutes extends AnyRoutes>(
   function Home() {
     const items = useTabItems();
     usePush();
+    // Fetched at once, so that demo prices are labelled on a screen first opened offline.
+    useInstance();
     return (
       <Tabs.Navigator
         backBehavior="history"

@@ -9,3 +9,10 @@ export function useCropName() {
       ? t(`crop.${cropType}`)
       : `${t(`crop.${cropType}`)} · ${t(`grade.${grade}`)}`;
 }
+
+/** "Orge 2026/27", where the harvest matters. */
+export function useHarvestName() {
+  const cropName = useCropName();
+  return (kind: { cropType: CropType; grade?: Grade; campaign: string }) =>
+    `${cropName(kind)} ${kind.campaign}`;
+}

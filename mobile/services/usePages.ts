@@ -1,17 +1,11 @@
-import type { Page } from '@cropprice/core/fields';
-import { type InfiniteData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
-import { api } from './api';
-
-const allItems = <Item>({ pages }: InfiniteData<Page<Item>>) => pages.flatMap(({ items }) => items);
+import { type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import { pagesOf } from './paged-query';
 
 /** A paged list of the API. `data` is the items so far; `loadMore` suits a list's `onEndReached`. */
 export function usePages<Item>(queryKey: QueryKey, url: string, params?: object) {
   const { data, error, isFetching, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => api.get<Page<Item>>(url, { ...params, cursor: pageParam }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: allItems<Item>,
+    ...pagesOf<Item>(url, params),
   });
   const loadMore = () => void (hasNextPage && fetchNextPage({ cancelRefetch: false }));
   return { data, error, isFetching, refetch, hasNextPage, loadMore };

@@ -39,8 +39,9 @@ export function useOpenNotification(): (notification: AppNotification) => void {
       if (!notification.read) markRead([notification.id]).catch(() => undefined);
       if (notification.type === 'supportReply') return asFarmer.navigate('SupportThread');
       if (role === 'farmer') return openAsFarmer(asFarmer, notification);
-      const screen = 'offerId' in notification ? 'Inbox' : 'Notifications';
-      asBuyer.navigate('Home', { screen }, BACK_TO_TABS);
+      if ('offerId' in notification)
+        return asBuyer.navigate('ReceivedOffer', { offerId: notification.offerId });
+      asBuyer.navigate('Home', { screen: 'Notifications' }, BACK_TO_TABS);
     },
     [role, asFarmer, asBuyer],
   );

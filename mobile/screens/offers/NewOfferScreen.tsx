@@ -18,7 +18,7 @@ import { useFarmerNavigation } from '@/app/navigation';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/i18n';
 import { fieldErrorText } from '@/i18n/problems';
-import { useCropName } from '@/i18n/useCropName';
+import { useHarvestName } from '@/i18n/useCropName';
 import { ApiError } from '@/services/http';
 import { Card } from '@/ui/Card';
 import { DemoChip } from '@/ui/DemoChip';
@@ -34,7 +34,7 @@ function OfferForm({ crop, bid }: { crop: Crop; bid: ListedBid }) {
   const navigation = useFarmerNavigation();
   const format = useFormat();
   const words = useOfferWords();
-  const cropName = useCropName();
+  const harvestName = useHarvestName();
   const available = useAvailableVolume(crop);
   const confirmAndSend = useSendOffer(crop.id, bid);
   const schema = offerFormSchema(useLanguage(), bid.deliveryMonth);
@@ -56,7 +56,7 @@ function OfferForm({ crop, bid }: { crop: Crop; bid: ListedBid }) {
   return (
     <FormScreen
       title={t('form.title')}
-      subtitle={`${cropName(crop)} ${crop.campaign}`}
+      subtitle={harvestName(crop)}
       form={form}
       save={save}
       onSaved={(offer) => navigation.replace('Offer', { offerId: offer.id })}

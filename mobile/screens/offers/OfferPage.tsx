@@ -7,7 +7,7 @@ import { OfferTotals } from './OfferTotals';
 import { type Side, statusLooks, useOfferStatus } from './status';
 import { useOfferWords } from './useOfferWords';
 import { useFormat } from '@/i18n/format';
-import { useCropName } from '@/i18n/useCropName';
+import { useHarvestName } from '@/i18n/useCropName';
 import { Card } from '@/ui/Card';
 import { DemoChip } from '@/ui/DemoChip';
 import { FigureRow } from '@/ui/Figure';
@@ -38,7 +38,7 @@ function Terms({ offer, side }: Props) {
   const { t } = useTranslation('offers');
   const format = useFormat();
   const words = useOfferWords();
-  const cropName = useCropName();
+  const harvestName = useHarvestName();
   const department = side === 'buyer' ? findDepartment(offer.farmerRegion ?? '') : undefined;
   return (
     <Card>
@@ -47,7 +47,7 @@ function Terms({ offer, side }: Props) {
       </Text>
       <View className="mb-2 flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="small" color="muted">
-          {`${cropName(offer)} · ${offer.campaign}`}
+          {harvestName(offer)}
         </Text>
         <DemoChip />
       </View>

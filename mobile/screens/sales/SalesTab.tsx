@@ -6,6 +6,7 @@ import { RecordList } from './RecordList';
 import { SaleRow } from './SaleRow';
 import { useFarmerNavigation } from '@/app/navigation';
 import { Card } from '@/ui/Card';
+import { DemoChip } from '@/ui/DemoChip';
 import { EmptyState } from '@/ui/EmptyState';
 import { AddButton } from '@/ui/IconButton';
 
@@ -18,7 +19,8 @@ export function SalesTab({ crop }: { crop: Crop }) {
         items={useCropSales(crop.id)}
         row={(sale) => <SaleRow sale={sale} />}
         header={
-          <Card className="my-2">
+          <Card className="my-2 gap-3">
+            <DemoChip />
             <PositionSummary crop={crop} />
           </Card>
         }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCrops } from '../farm/queries';
 import { NoRecords } from './NoRecords';
 import { refusalText } from './SyncMark';
-import { useCropName } from '@/i18n/useCropName';
+import { useHarvestName } from '@/i18n/useCropName';
 import { deleteRecord, discardRefusedEdit } from '@/store/sync/records';
 import type { SyncMarks } from '@/store/sync/slice';
 import { Banner } from '@/ui/Banner';
@@ -40,10 +40,10 @@ export function WithRecord<Item>({ record, children }: WithRecordProps<Item>) {
 }
 
 export function useFarmCropOptions() {
-  const cropName = useCropName();
+  const harvestName = useHarvestName();
   return (useCrops().data ?? []).map((crop) => ({
     value: crop.id,
-    label: `${cropName(crop)} ${crop.campaign}`,
+    label: harvestName(crop),
     picture: <CropPicture cropType={crop.cropType} size={34} />,
   }));
 }

@@ -9,7 +9,7 @@ import { deleteStrategy, saveStrategy, useStrategy } from './queries';
 import { StrategyFields, strategyFormSchema, strategyValues } from './strategy-form';
 import { useFarmLimits } from './useFarmLimits';
 import { useLanguage } from '@/i18n/i18n';
-import { useCropName } from '@/i18n/useCropName';
+import { useHarvestName } from '@/i18n/useCropName';
 import { DeleteButton } from '@/ui/form/DeleteButton';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { LoadedScreen } from '@/ui/LoadedScreen';
@@ -17,7 +17,7 @@ import { LoadedScreen } from '@/ui/LoadedScreen';
 function StrategyForm({ crop, saved }: { crop: Crop; saved: Strategy | null }) {
   const { t } = useTranslation('strategy');
   const language = useLanguage();
-  const cropName = useCropName();
+  const harvestName = useHarvestName();
   const limits = useFarmLimits(crop);
   const form = useForm({
     resolver: zodResolver(strategyFormSchema(language)),
@@ -26,7 +26,7 @@ function StrategyForm({ crop, saved }: { crop: Crop; saved: Strategy | null }) {
   return (
     <FormScreen
       title={t('form.title')}
-      subtitle={`${cropName(crop)} · ${crop.campaign}`}
+      subtitle={harvestName(crop)}
       form={form}
       save={(plan) => saveStrategy(crop.id, plan)}
       needsConnection

@@ -1,6 +1,8 @@
+import { toKilograms, toTonnes } from '@cropprice/core/amounts';
 import { addMonths, monthNumberOf, monthOf } from '@cropprice/core/dates';
 import type { Crop } from '@cropprice/core/farm/schemas';
 import type { Strategy } from '@cropprice/core/strategy/schemas';
+import { sum } from '@cropprice/core/strategy/tranches';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAlerts } from '../alerts/queries';
@@ -11,6 +13,7 @@ import { TrancheCard } from './TrancheCard';
 import { useFarmLimits } from './useFarmLimits';
 import { useFarmerNavigation } from '@/app/navigation';
 import { useFormat } from '@/i18n/format';
+import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { DemoChip } from '@/ui/DemoChip';
 import { EmptyState } from '@/ui/EmptyState';
@@ -63,6 +66,17 @@ function AlertButton({ crop: { cropType } }: { crop: Crop }) {
   );
 }
 
+/** Volumes are shares of the whole harvest, so a plan made after some sales adds up to too much. */
+function VolumeNotice({ crop, strategy }: { crop: Crop; strategy: Strategy }) {
+  const { t } = useTranslation('strategy');
+  const format = useFormat();
+  const { unsoldKg } = useFarmLimits(crop);
+  const plannedKg = sum(strategy.tranches.map((one) => toKilograms(one.tonnes - one.soldTonnes)));
+  if (unsoldKg <= 0 || plannedKg <= unsoldKg) return null;
+  const tonnes = format.tonnes(toTonnes(unsoldKg));
+  return <Banner tone="neutral" icon="info" message={t('wholeHarvest', { tonnes })} />;
+}
+
 function Plan({ crop, strategy, onEdit }: { crop: Crop; strategy: Strategy; onEdit: () => void }) {
   const { t } = useTranslation('strategy');
   const format = useFormat();
@@ -92,6 +106,7 @@ function Plan({ crop, strategy, onEdit }: { crop: Crop; strategy: Strategy; onEd
         sharesPct={tranches.map(({ sharePct }) => sharePct)}
         windowEnd={windowEnd}
       />
+      <VolumeNotice crop={crop} strategy={strategy} />
       {tranches.map((tranche) => (
         <TrancheCard key={tranche.id} tranche={tranche} />
       ))}

@@ -1,7 +1,6 @@
 import type { HelpArticle } from '@cropprice/core/support/schemas';
 import { searchArticles } from '@cropprice/core/support/search';
-import debounce from 'lodash.debounce';
-import { useEffect, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SignOutRow } from '../profile/SignOutRow';
@@ -12,12 +11,12 @@ import { useProfile } from '@/store/store';
 import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
 import { MenuRow } from '@/ui/MenuRow';
+import { RowsPlaceholder } from '@/ui/placeholders/RowsPlaceholder';
 import { QueryView } from '@/ui/QueryView';
 import { Screen, ScrollBody } from '@/ui/Screen';
 import { SearchField } from '@/ui/SearchField';
 import { SectionCaption } from '@/ui/Section';
-
-const SEARCH_PAUSE_MS = 200;
+import { usePausedText } from '@/ui/usePausedText';
 
 function ArticleRows({ articles, query }: { articles: HelpArticle[]; query: string }) {
   const { t } = useTranslation('support');
@@ -44,12 +43,7 @@ export function HelpScreen() {
   const isAgent = useProfile().role === 'agent';
   const articles = useArticles();
   const [typed, setTyped] = useState('');
-  const [query, setQuery] = useState('');
-  const searchSoon = useMemo(() => debounce(setQuery, SEARCH_PAUSE_MS), []);
-  useEffect(() => {
-    searchSoon(typed);
-    return () => searchSoon.cancel();
-  }, [typed, searchSoon]);
+  const query = usePausedText(typed);
 
   return (
     <Screen>
@@ -67,7 +61,7 @@ export function HelpScreen() {
         )}
         <View>
           <SectionCaption title={t('articles')} />
-          <QueryView query={articles}>
+          <QueryView query={articles} placeholder={<RowsPlaceholder />}>
             {(all) => <ArticleRows articles={all} query={query} />}
           </QueryView>
         </View>

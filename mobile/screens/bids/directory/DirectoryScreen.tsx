@@ -35,7 +35,7 @@ export function DirectoryScreen() {
     <EmptyState picture="bids" message={t(`directory.empty.${part}`)} />
   );
   const hint = (
-    <Text variant="caption" color="muted" className="px-4 pt-3">
+    <Text variant="caption" color="muted" className="px-4 pb-2 pt-3">
       {t('directory.hint')}
     </Text>
   );

@@ -3,16 +3,12 @@ import {
   QUOTE_VALIDITY_DAYS,
   renewedQuote,
 } from '@cropprice/core/bids/quotes';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFarmerNavigation } from '@/app/navigation';
 import { i18n } from '@/i18n/i18n';
 import { deleteRecord, saveRecords } from '@/store/sync/records';
+import { ActionMenu } from '@/ui/ActionMenu';
 import { confirm } from '@/ui/Dialog';
-import { IconButton } from '@/ui/IconButton';
-import { MenuRow } from '@/ui/MenuRow';
-import { Sheet } from '@/ui/Sheet';
 import { showError, showToast } from '@/ui/Toast';
 
 export const renewQuote = (quote: NegotiatedQuote) =>
@@ -24,11 +20,6 @@ export const renewQuote = (quote: NegotiatedQuote) =>
 export function QuoteActions({ quote, cropId }: { quote: NegotiatedQuote; cropId: string }) {
   const { t } = useTranslation(['bids', 'common']);
   const navigation = useFarmerNavigation();
-  const [open, setOpen] = useState(false);
-  const closing = (action: () => unknown) => () => {
-    setOpen(false);
-    return action();
-  };
 
   async function askThenDelete() {
     const confirmed = await confirm({
@@ -44,28 +35,18 @@ export function QuoteActions({ quote, cropId }: { quote: NegotiatedQuote; cropId
 
   const edit = () => navigation.navigate('EditQuote', { cropId, quoteId: quote.id });
   return (
-    <>
-      <IconButton icon="more-horizontal" label={t('quote.actions')} onPress={() => setOpen(true)} />
-      {open && (
-        <Sheet title={t('quote.title')} onClose={() => setOpen(false)}>
-          <View className="px-6">
-            {quote.status === 'open' && (
-              <MenuRow icon="edit-2" label={t('quote.edit')} onPress={closing(edit)} />
-            )}
-            <MenuRow
-              icon="refresh-cw"
-              label={t('quote.renewFor', { days: QUOTE_VALIDITY_DAYS })}
-              onPress={closing(() => renewQuote(quote))}
-            />
-            <MenuRow
-              icon="trash-2"
-              label={t('quote.delete')}
-              danger
-              onPress={closing(askThenDelete)}
-            />
-          </View>
-        </Sheet>
-      )}
-    </>
+    <ActionMenu
+      label={t('quote.actions')}
+      title={t('quote.title')}
+      actions={[
+        quote.status === 'open' && { icon: 'edit-2', label: t('quote.edit'), onPress: edit },
+        {
+          icon: 'refresh-cw',
+          label: t('quote.renewFor', { days: QUOTE_VALIDITY_DAYS }),
+          onPress: () => renewQuote(quote),
+        },
+        { icon: 'trash-2', label: t('quote.delete'), danger: true, onPress: askThenDelete },
+      ]}
+    />
   );
 }

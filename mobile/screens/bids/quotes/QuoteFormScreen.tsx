@@ -14,9 +14,10 @@ import { type LocalQuote, type QuoteParams, WithQuote } from './WithQuote';
 import { useFarmerNavigation } from '@/app/navigation';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/i18n';
-import { useCropName } from '@/i18n/useCropName';
+import { useHarvestName } from '@/i18n/useCropName';
 import { saveRecords } from '@/store/sync/records';
 import { ChoiceChip, Strip } from '@/ui/ChoiceChip';
+import { DemoChip } from '@/ui/DemoChip';
 import { DateField } from '@/ui/form/DateField';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { PickerField } from '@/ui/form/PickerField';
@@ -54,7 +55,7 @@ function QuoteForm({ crop, stored }: { crop: Crop; stored?: LocalQuote }) {
   return (
     <FormScreen
       title={t('quote.title')}
-      subtitle={t('quote.subtitle', { crop: `${useCropName()(kind)} ${kind.campaign}` })}
+      subtitle={t('quote.subtitle', { crop: useHarvestName()(kind) })}
       form={form}
       save={save}
       action={
@@ -67,6 +68,7 @@ function QuoteForm({ crop, stored }: { crop: Crop; stored?: LocalQuote }) {
         )
       }
     >
+      <DemoChip />
       <RefusalBanner record={stored} />
       <View className="gap-1">
         <TextField

@@ -14,10 +14,11 @@ import { type QuoteParams, WithQuote } from './WithQuote';
 import { useFarmerNavigation } from '@/app/navigation';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/i18n';
-import { useCropName } from '@/i18n/useCropName';
+import { useHarvestName } from '@/i18n/useCropName';
 import { saveRecords } from '@/store/sync/records';
 import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
+import { DemoChip } from '@/ui/DemoChip';
 import { FigureRow } from '@/ui/Figure';
 import { DateField } from '@/ui/form/DateField';
 import { FormScreen } from '@/ui/form/FormScreen';
@@ -56,7 +57,7 @@ function QuoteSale({ crop, quote }: { crop: Crop; quote: NegotiatedQuote }) {
   return (
     <FormScreen
       title={t('sale.title')}
-      subtitle={`${useCropName()(crop)} · ${crop.campaign}`}
+      subtitle={useHarvestName()(crop)}
       form={form}
       saveLabel={t('sale.confirm')}
       save={(sale) =>
@@ -67,6 +68,7 @@ function QuoteSale({ crop, quote }: { crop: Crop; quote: NegotiatedQuote }) {
       }
       onSaved={showSale}
     >
+      <DemoChip />
       <NumberField
         control={control}
         name="tonnes"

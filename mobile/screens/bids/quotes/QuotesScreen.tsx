@@ -10,11 +10,12 @@ import { SyncMark } from '../../sales/SyncMark';
 import type { LocalQuote } from './WithQuote';
 import { useFarmerNavigation } from '@/app/navigation';
 import { useFormat } from '@/i18n/format';
-import { useCropName } from '@/i18n/useCropName';
+import { useCropName, useHarvestName } from '@/i18n/useCropName';
 import { useProfile } from '@/store/store';
 import { useRecords } from '@/store/sync/records';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
+import { DemoChip } from '@/ui/DemoChip';
 import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
 import { AddButton } from '@/ui/IconButton';
@@ -29,9 +30,9 @@ function QuoteRow({ quote, cropId, now }: { quote: LocalQuote; cropId: string; n
   const { t } = useTranslation('bids');
   const navigation = useFarmerNavigation();
   const format = useFormat();
-  const cropName = useCropName();
+  const harvestName = useHarvestName();
   const { status, netPriceEurT } = quoteAsBid(quote, useProfile().id, now);
-  const kind = `${cropName(quote)} ${quote.campaign}`;
+  const kind = harvestName(quote);
   return (
     <Card
       testID="quote-row"
@@ -78,6 +79,11 @@ function Quotes({ crop: { id: cropId, cropType } }: { crop: Crop }) {
         renderItem={({ item }) => <QuoteRow quote={item} cropId={cropId} now={now} />}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: LIST_END_SPACE }}
+        ListHeaderComponent={
+          <View className="px-4">
+            <DemoChip />
+          </View>
+        }
         ListEmptyComponent={
           <NoRecords>
             <EmptyState picture="notes" message={t('quotes.empty')} />

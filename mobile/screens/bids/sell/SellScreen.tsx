@@ -14,7 +14,7 @@ import { BidPrice } from './BidPrice';
 import { BidTerms } from './BidTerms';
 import { useBid } from './useBid';
 import { useFarmerNavigation } from '@/app/navigation';
-import { useCropName } from '@/i18n/useCropName';
+import { useHarvestName } from '@/i18n/useCropName';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -60,7 +60,7 @@ function MainButton({ bid, quote, crop }: Opened) {
 
 function Warning({ bid, quote, crop }: Opened) {
   const { t } = useTranslation('bids');
-  const name = `${useCropName()(crop)} ${crop.campaign}`;
+  const name = useHarvestName()(crop);
   if (bid.status !== 'open') {
     const tone = quote && bid.status === 'closed' ? 'green' : 'amber';
     const message = t(`sell.${quote ? 'quote' : 'bid'}.${bid.status}`);
@@ -74,7 +74,7 @@ function Warning({ bid, quote, crop }: Opened) {
 
 function Sell(props: Opened) {
   const { t } = useTranslation('bids');
-  const cropName = useCropName();
+  const harvestName = useHarvestName();
   const { bid, quote, query, now, pricesAt } = props;
   // A bid for another harvest or grade is sold from the farm's crop of that kind, if it has one.
   const crops = [props.crop, ...(useCrops().data ?? [])];
@@ -84,7 +84,7 @@ function Sell(props: Opened) {
     <Screen>
       <Header
         title={t('sell.title')}
-        subtitle={`${cropName(bid)} · ${bid.campaign}`}
+        subtitle={harvestName(bid)}
         action={quote && <QuoteActions quote={quote} cropId={crop.id} />}
       />
       <OfflineBanner pricesAt={pricesAt} />
