@@ -2,6 +2,17 @@
 // never taken for "nothing stored".
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+const KEYS_PER_READ = 200;
+
+/** On a phone, the time that one `multiGet` takes grows with the square of its keys. */
+async function readMany(keys: string[]) {
+  const pairs: (readonly [string, string | null])[] = [];
+  for (let start = 0; start < keys.length; start += KEYS_PER_READ) {
+    pairs.push(...(await AsyncStorage.multiGet(keys.slice(start, start + KEYS_PER_READ))));
+  }
+  return pairs;
+}
+
 function storageUnder(prefix: string) {
   const fullKeys = async (start: string) =>
     (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix + start));
@@ -16,7 +27,7 @@ function storageUnder(prefix: string) {
     writeText: (key: string, text: string) => AsyncStorage.setItem(prefix + key, text),
     /** The text of every key that starts so. */
     async readTexts(start: string): Promise<[key: string, text: string][]> {
-      const pairs = await AsyncStorage.multiGet(await fullKeys(start));
+      const pairs = await readMany(await fullKeys(start));
       return pairs.flatMap(([key, text]) =>
         text === null ? [] : [[key.slice(prefix.length), text]],
       );
@@ -44,7 +55,7 @@ export function accountBulkStorage(accountId: string) {
     getAllKeys: async () =>
       (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)).map(own),
     multiGet: async (keys: string[]) =>
-      (await AsyncStorage.multiGet(keys.map(full))).map(([key, text]) => [own(key), text] as const),
+      (await readMany(keys.map(full))).map(([key, text]) => [own(key), text] as const),
     multiSet: (pairs: [string, string][]) =>
       AsyncStorage.multiSet(pairs.map(([key, text]) => [full(key), text])),
     multiRemove: (keys: string[]) => AsyncStorage.multiRemove(keys.map(full)),

@@ -9,5 +9,5 @@ export function OfflineBanner({ pricesAt }: { pricesAt?: number }) {
   const format = useFormat();
   if (useIsOnline()) return null;
   const message = pricesAt ? t('offlineSince', { time: format.moment(pricesAt) }) : t('offline');
-  return <Banner icon="wifi-off" message={message} className="mx-4 my-1" />;
+  return <Banner icon="wifi-off" message={message} className="mx-4 mb-1 mt-2" />;
 }

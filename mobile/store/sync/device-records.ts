@@ -15,7 +15,7 @@ import { type RecordChange, syncSlice } from './slice';
 import { type KeyValueStorage, refOf, succeeds } from './storage-format';
 
 /** Android gives the app 6 MB, and its caches take 2. Only the queue may grow past this. */
-export const RECORDS_BUDGET_BYTES = 3_500_000;
+const RECORDS_BUDGET_BYTES = 3_500_000;
 const EVICTED_AT_ONCE_BYTES = 256 * 1024;
 
 export type Draft<Name extends CollectionName> = Omit<EditOf<Name>, 'updatedAt' | 'deleted'>;

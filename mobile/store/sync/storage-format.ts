@@ -37,7 +37,7 @@ export const bytesOf = (key: string, text: string) =>
   utf8.encode(text).length + 2 * key.length + ROW_OVERHEAD_BYTES;
 
 /** Nothing for a damaged value, which is left where it is and hides no other. */
-export function parseStored<Value>(text: string | null | undefined): Value | undefined {
+function parseStored<Value>(text: string | null | undefined): Value | undefined {
   try {
     return text ? (JSON.parse(text) as Value) : undefined;
   } catch {

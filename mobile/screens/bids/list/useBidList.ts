@@ -10,7 +10,7 @@ import { useIsOnline } from '@/services/connection';
 import { useIsLive } from '@/services/live';
 import { useRemembered } from '@/store/useRemembered';
 
-export const NO_FILTERS: BidFilters = {};
+const NO_FILTERS: BidFilters = {};
 
 /** The buyer's name is remembered too, to name a filter whose buyer has no bid left. */
 interface Choice {

@@ -1,10 +1,8 @@
-import { toEuros } from '@cropprice/core/amounts';
 import { type Campaign, campaignEnd, campaignOfDay, campaignStart } from '@cropprice/core/campaign';
 import { addMonths, type Day, firstDayOf, monthOf, parisDay } from '@cropprice/core/dates';
 import { timeOfDay } from '@cropprice/core/market/history';
 import { overlayCampaigns } from '@cropprice/core/market/seasons';
 import type { PricePoint } from '@cropprice/core/market/series';
-import { extremesOf } from '@cropprice/core/market/shape';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,20 +11,17 @@ import { useHistory } from '../queries';
 import { Remark } from '../Remark';
 import { dailyPrices, longSeries } from '../selection';
 import { useLineName } from '../useSeriesName';
+import { CampaignRow } from './CampaignRow';
 import { Headline } from './Headline';
 import type { InsightProps } from './insights';
 import { useFormat } from '@/i18n/format';
 import { Chart } from '@/ui/chart/Chart';
 import type { ChartContent, Line, Look } from '@/ui/chart/model';
 import { readerOf } from '@/ui/chart/reading';
-import { Swatch } from '@/ui/chart/Swatch';
 import { TableButton } from '@/ui/chart/TableButton';
 import { ChoiceChip } from '@/ui/ChoiceChip';
 import { EmptyState } from '@/ui/EmptyState';
-import { Icon } from '@/ui/Icon';
 import { QueryView } from '@/ui/QueryView';
-import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 
 /** From this campaign back. Neighbours in hue differ in dash. */
 const looks: Look[] = [
@@ -37,42 +32,6 @@ const looks: Look[] = [
   { color: 'muted' },
   { color: 'soil', dash: 'short' },
 ];
-
-interface RowProps {
-  line: Line<PricePoint>;
-  /** The campaign's price at the date being compared. */
-  point: PricePoint | null;
-  shown: boolean;
-  onToggle: () => void;
-}
-
-function CampaignRow({ line, point, shown, onToggle }: RowProps) {
-  const { t } = useTranslation('market');
-  const format = useFormat();
-  const price = (each: PricePoint | null) => format.price(each && toEuros(each.cents));
-  const extremes = extremesOf(line.points);
-  return (
-    <Touchable
-      role="checkbox"
-      aria-checked={shown && extremes !== null}
-      disabled={!extremes}
-      onPress={onToggle}
-      className="min-h-12 flex-row items-center gap-3 border-b border-line py-1"
-    >
-      <Icon name={shown && extremes ? 'check-square' : 'square'} color="muted" />
-      <Swatch look={line} />
-      <View className="flex-1">
-        <Text variant={line.lead ? 'label' : 'small'}>{line.label}</Text>
-        <Text variant="caption" color="muted" tabular>
-          {extremes ? `${price(extremes.low)} – ${price(extremes.high)}` : t('campaigns.noData')}
-        </Text>
-      </View>
-      <Text variant="heading" tabular>
-        {price(point)}
-      </Text>
-    </Touchable>
-  );
-}
 
 function Overlay({ points, today }: { points: readonly PricePoint[]; today: Day }) {
   const { t } = useTranslation('market');
