@@ -69,3 +69,8 @@ test('no odd value in any field or cursor makes a route fail', async () => {
   expect(failures).toEqual([]);
   expect(tries).toBeGreaterThan(1000);
 });
+
+test('a body whose fields are all optional can be left out', async () => {
+  const farmer = await server.farmer();
+  expect(await farmer.post('/sync')).toMatchObject({ sales: [], refused: [] });
+});

@@ -35,8 +35,12 @@ async function addApi(api: Api, context: Context, features: Feature[]) {
   }
 }
 
-/** Clients commonly label a request as JSON even when it has no body. */
+/** No body stands for `{}`, whether or not the client labels the request as JSON. */
 function acceptEmptyJson(app: FastifyInstance) {
+  app.addHook('preValidation', (request, _reply, done) => {
+    if (request.routeOptions.schema?.body) request.body ??= {};
+    done();
+  });
   const parse = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (req, body, done) =>
     body === '' ? done(null, {}) : parse(req, body, done),
