@@ -3,7 +3,7 @@ import type { ListedBid } from '@cropprice/core/bids/schemas';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { NextPage } from '../NextPage';
 import { keepFirstPages, type ListScope } from '../queries';
 import { usePaging } from '../usePaging';
@@ -30,9 +30,6 @@ const kindOf = ({ ownerFarmerId }: ListedBid) => (ownerFarmerId ? 'quote' : 'bid
 const contentStyle = { paddingBottom: LIST_END_SPACE };
 // Anchored to its first row, the list would hide a new best bid above the top of the screen.
 const unanchored = { disabled: true };
-
-// FlashList's own is animated twice over, which the web pays for at each recycled row.
-const scroller = Platform.OS === 'web' ? ScrollView : undefined;
 
 function ListEnd({ list, cropId }: { list: BidListState; cropId?: string }) {
   if (list.partial || (!list.known && list.rows.length > 0)) return <NextPage query={list.paged} />;
@@ -110,7 +107,7 @@ export function BidList({ scope, aside }: Props) {
             testID="bid-list"
             data={rows}
             keyExtractor={idOf}
-            renderScrollComponent={scroller}
+
             getItemType={kindOf}
             renderItem={renderItem}
             ListHeaderComponent={<ListTop list={list} held={held} cropId={cropId} />}
@@ -119,7 +116,7 @@ export function BidList({ scope, aside }: Props) {
             maintainVisibleContentPosition={unanchored}
             refreshControl={control}
             onScroll={onScroll}
-            scrollEventThrottle={1}
+
             onEndReached={onEndReached}
             onEndReachedThreshold={3}
           />
