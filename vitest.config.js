@@ -8,6 +8,8 @@ const timeZones = ['Europe/Paris', 'UTC', 'America/Los_Angeles'];
 
 export default defineConfig({
   test: {
+    // Loading the server and compiling PGlite anew for each file would double the run.
+    isolate: false,
     expect: { requireAssertions: true, poll: { timeout: 15_000 } },
     projects: [
       ...timeZones.map((TZ) => ({

@@ -4,9 +4,13 @@ import { startServerProcess } from '../server/test/server-process';
 import { createStorage } from '../server/test/storage';
 import { openApp } from './open-app';
 
-async function provideServer(command, postgresUrl, use, env = {}) {
-  const storage = await createStorage({ postgresUrl });
-  const server = await startServerProcess({ ...storage.env, ...env }, command);
+async function provideServer(command, postgresUrl, use) {
+  const storage = await createStorage({
+    postgresUrl,
+    templateFolder: process.env.TEMPLATE_FOLDER,
+    demo: command === 'demo',
+  });
+  const server = await startServerProcess(storage.env, command);
   await use(server);
   await server.stop();
   await storage.remove();

@@ -3,13 +3,18 @@ import { toBidValues } from '@cropprice/core/bids/input';
 import { campaignOfHarvest } from '@cropprice/core/campaign';
 import { writeBids } from '../src/bids/write';
 
-let nextHarvest = 2030;
+const harvestsUsed = new WeakMap();
+
+function nextHarvest(server) {
+  harvestsUsed.set(server, (harvestsUsed.get(server) ?? 0) + 1);
+  return 2029 + harvestsUsed.get(server);
+}
 
 export const closeBids = ({ context }, buyer, close) =>
   context.db.transaction((tx) => writeBids(tx, context, buyer.buyerId, { close }));
 
 /** Every farmer sees every buyer's bids, so each test trades a harvest of its own. */
-export function newHarvest(server, { cropType = 'wheat', year = nextHarvest++ } = {}) {
+export function newHarvest(server, { cropType = 'wheat', year = nextHarvest(server) } = {}) {
   const campaign = campaignOfHarvest(year);
   const month = (number: number) => `${year}-${String(number).padStart(2, '0')}`;
   const usual = {
