@@ -109,7 +109,7 @@ test('a call that fails is tried twice more, with a spinner, and saves once', as
   await field(page, 'Expected harvest').fill('212,5');
   await button(page, 'Save').click();
 
-  await expect(shown(page, '212.5 t')).toBeVisible();
+  await expect(shown(page, '0 t of 212.5 t')).toBeVisible();
   expect(tries).toBe(3);
   expect((await farmer.get('/crops')).items).toHaveLength(1);
 });
