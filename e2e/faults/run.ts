@@ -10,7 +10,7 @@ const KILLS = Number(process.argv[2] ?? 50);
 const DATABASE_RESTARTS = 5;
 
 /** Uneven but repeatable, so that faults land at different points of the work. */
-const workingTimeMs = (round: number) => 250 + ((round * 137) % 400);
+const workingTimeMs = (round: number) => (round * 137) % 400;
 
 async function underLoad(title: string, postgresUrl: string, rounds: number, breakIt) {
   const storage = await createStorage({ postgresUrl });
@@ -24,8 +24,9 @@ async function underLoad(title: string, postgresUrl: string, rounds: number, bre
   const stopOnFailure = () => void server.stop('SIGKILL');
   process.once('exit', stopOnFailure);
 
-  const verify = await startWorkload(server);
+  const { recovered, verify } = await startWorkload(server);
   for (let round = 0; round < rounds; round++) {
+    await recovered();
     await sleep(workingTimeMs(round));
     server = await breakIt(server, env);
   }
@@ -48,9 +49,8 @@ await underLoad(
   'PostgreSQL crashed under a running server',
   postgres.url,
   DATABASE_RESTARTS,
-  async (server) => {
+  (server) => {
     postgres.control('restart', '-m', 'immediate');
-    await sleep(1500);
     return server;
   },
 );

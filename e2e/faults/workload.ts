@@ -107,8 +107,15 @@ export async function startWorkload(server) {
     }),
   );
 
+  /** Resolves once a sync, an acceptance and an import have each got through. */
+  async function recovered() {
+    const counts = () => Object.values(acknowledged).map(({ length }) => length);
+    const before = counts();
+    while (counts().some((count, kind) => count === before[kind])) await sleep(20);
+  }
+
   /** Lets the clients finish, checks what is stored against what they were told, and sums up. */
-  return async function verify(runCommand) {
+  async function verify(runCommand) {
     running = false;
     await workers;
     const sorted = (items, key) => items.map((item) => item[key]).sort();
@@ -124,5 +131,7 @@ export async function startWorkload(server) {
     );
     const { sales, offers, imports } = acknowledged;
     return `${interrupted} calls cut off; ${sales.length} sales, ${offers.length} acceptances and ${imports.length} imports acknowledged, none lost or doubled`;
-  };
+  }
+
+  return { recovered, verify };
 }
