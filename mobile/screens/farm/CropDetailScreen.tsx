@@ -44,7 +44,7 @@ function CropDetail({ crop, tab }: { crop: Crop; tab: CropTab }) {
         value={tab}
         onChange={(picked) => navigation.setParams({ tab: picked })}
       />
-      <View className="flex-1">
+      <View className="flex-1 pt-1">
         <Content key={crop.id} crop={crop} />
       </View>
     </Screen>

@@ -9,9 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { bidDetailQuery } from '../bids/queries';
 import { WithCrop } from '../farm/WithCrop';
+import { AvailableVolume } from './AvailableVolume';
 import { daysOf, offerFormSchema, type OfferValues } from './offer-form';
 import { OfferTotals } from './OfferTotals';
-import { useAvailableVolume } from './useAvailableVolume';
 import { useOfferWords } from './useOfferWords';
 import { useSendOffer } from './useSendOffer';
 import { useFarmerNavigation } from '@/app/navigation';
@@ -35,7 +35,6 @@ function OfferForm({ crop, bid }: { crop: Crop; bid: ListedBid }) {
   const format = useFormat();
   const words = useOfferWords();
   const harvestName = useHarvestName();
-  const available = useAvailableVolume(crop);
   const confirmAndSend = useSendOffer(crop.id, bid);
   const schema = offerFormSchema(useLanguage(), bid.deliveryMonth);
   const form = useForm({
@@ -82,9 +81,7 @@ function OfferForm({ crop, bid }: { crop: Crop; bid: ListedBid }) {
       </Card>
       <View className="gap-1.5">
         <NumberField control={control} name="tonnes" label={t('form.tonnes')} unit="t" />
-        <Text variant="caption" color="muted">
-          {available}
-        </Text>
+        <AvailableVolume crop={crop} tonnes={typed.data} />
       </View>
       {(['start', 'end'] as const).map((edge) => (
         <PickerField

@@ -1,5 +1,7 @@
 import type { Day } from '@cropprice/core/dates';
+import { type MD3Theme, ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, enGB, fr, registerTranslation } from 'react-native-paper-dates';
+import { colors } from '../theme';
 import { dayAsLocalDate, localDateAsDay } from '@/i18n/format';
 import { useLanguage } from '@/i18n/i18n';
 
@@ -13,15 +15,20 @@ interface Props {
 
 export default function DayCalendar({ value, onPick }: Props) {
   const thisYear = new Date().getFullYear();
+  const theme = useTheme<MD3Theme>();
+  // The calendar fades the month's name, which in our grey would be too pale to read.
+  const darker = { ...theme, colors: { ...theme.colors, onSurfaceVariant: colors.ink } };
   return (
-    <Calendar
-      mode="single"
-      locale={useLanguage()}
-      startWeekOnMonday
-      startYear={thisYear - 10}
-      endYear={thisYear + 5}
-      date={value ? dayAsLocalDate(value) : undefined}
-      onChange={({ date }) => date && onPick(localDateAsDay(date))}
-    />
+    <ThemeProvider theme={darker}>
+      <Calendar
+        mode="single"
+        locale={useLanguage()}
+        startWeekOnMonday
+        startYear={thisYear - 10}
+        endYear={thisYear + 5}
+        date={value ? dayAsLocalDate(value) : undefined}
+        onChange={({ date }) => date && onPick(localDateAsDay(date))}
+      />
+    </ThemeProvider>
   );
 }

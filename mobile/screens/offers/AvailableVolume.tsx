@@ -5,17 +5,25 @@ import { useTranslation } from 'react-i18next';
 import { useSoldTonnes } from '../sales/useSoldTonnes';
 import { useOffers } from './queries';
 import { useFormat } from '@/i18n/format';
+import { Banner } from '@/ui/Banner';
+import { Text } from '@/ui/Text';
 
-/** A line that says how much can still be offered, as far as this device knows. */
-export function useAvailableVolume(crop: Crop): string {
+/** How much can still be offered. It only warns: this device may be behind, and the server judges. */
+export function AvailableVolume({ crop, tonnes }: { crop: Crop; tonnes?: number }) {
   const { t } = useTranslation('offers');
   const format = useFormat();
   const sold = toKilograms(useSoldTonnes()[crop.id] ?? 0);
   const { data: offers = [] } = useOffers({ cropId: crop.id, status: 'pending' });
-  const pending = offers.reduce((sum, { tonnes }) => sum + toKilograms(tonnes), 0);
+  const pending = offers.reduce((sum, offer) => sum + toKilograms(offer.tonnes), 0);
   const available = availableKilograms(toKilograms(crop.expectedTonnes), sold, pending);
-  return t(pending > 0 ? 'form.availableBesidePending' : 'form.available', {
+  const line = t(pending > 0 ? 'form.availableBesidePending' : 'form.available', {
     available: format.tonnes(toTonnes(available)),
     pending: format.tonnes(toTonnes(pending)),
   });
+  if (toKilograms(tonnes ?? 0) > available) return <Banner message={line} />;
+  return (
+    <Text variant="caption" color="muted">
+      {line}
+    </Text>
+  );
 }
