@@ -171,7 +171,7 @@ test('offline, a quote is noted, kept across a reload and sold; both sync later'
   await button(page, 'Save').click();
   await expectOrder(page, ['Martin', 'Coop A']);
   await page.reload();
-  await expect(row(page, 'Best bid')).toContainText(/Martin.*Not synced yet/);
+  await expect(row(page, 'Best bid')).toContainText(/Martin.*Not sent yet/);
 
   await row(page, 'Martin').click();
   await button(page, 'Record the sale').click();

@@ -85,7 +85,7 @@ test('offline, a quote is ranked among the bids, and a buyer’s bid takes no of
   fireEvent.press(screen.getByText('Save'));
 
   await expectOrder('Négoce B', 'Martin', 'Coop A');
-  expect(screen.getByText('Not synced yet')).toBeOnTheScreen();
+  expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
   fireEvent.press(screen.getByText('Coop A'));
   expect(await screen.findByRole('button', { name: 'Needs a connection' })).toBeDisabled();
 });
