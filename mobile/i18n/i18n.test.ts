@@ -1,6 +1,9 @@
 import { en } from './en';
 import { formats } from './format';
 import { fr } from './fr';
+import { keepAmountsWhole } from './whole-amounts';
+
+jest.unmock('./word-joiner');
 
 const outline = (texts, path = '') =>
   Object.entries(texts).flatMap(([key, text]) =>
@@ -27,4 +30,12 @@ test.each([
 ])('%s of %s', (name, value, french, english) => {
   const shown = (language) => formats[language][name](value).replaceAll('\u00a0', ' ');
   expect([shown('fr'), shown('en')]).toEqual([french, english]);
+});
+
+test.each([
+  ['entre 0 et 2 000 €/t', 'entre 0 et 2~000~€/+t'],
+  ['30 t, soit 50 % et 300 €', '30~t, soit 50~% et 300~€'],
+  ['3 tranches, 2 témoins, le 6 janv. 2027', '3 tranches, 2 témoins, le 6 janv. 2027'],
+])('no line can end inside an amount of "%s"', (text, glued) => {
+  expect(keepAmountsWhole(text).replaceAll('\u00a0', '~').replaceAll('\u2060', '+')).toBe(glued);
 });

@@ -8,6 +8,8 @@ configure({ asyncUtilTimeout: 30_000 });
 
 // The stack navigator touches a deprecated module, which would print a warning in every file.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
+// A reader cannot see the joiner in "€/t", and neither should a query for that text.
+jest.mock('@/i18n/word-joiner', () => ({ WORD_JOINER: '' }));
 jest.mock('@/config/server', () => ({ apiUrl: `${process.env.TEST_SERVER_URL}/api/v1` }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,5 +1,7 @@
+import { Children } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { type ColorName, colors, textStyles } from './theme';
+import { keepAmountsWhole } from '@/i18n/whole-amounts';
 
 interface Props extends TextProps {
   variant?: keyof typeof textStyles;
@@ -11,11 +13,22 @@ interface Props extends TextProps {
 const variants = StyleSheet.create(textStyles);
 const extras = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
 
-export function Text({ variant = 'body', color = 'ink', tabular, style, ...props }: Props) {
+export function Text({
+  variant = 'body',
+  color = 'ink',
+  tabular,
+  style,
+  children,
+  ...props
+}: Props) {
   return (
     <NativeText
       style={[variants[variant], { color: colors[color] }, tabular && extras.tabular, style]}
       {...props}
-    />
+    >
+      {Children.map(children, (child) =>
+        typeof child === 'string' ? keepAmountsWhole(child) : child,
+      )}
+    </NativeText>
   );
 }
