@@ -1,7 +1,7 @@
 import { type AlertFields, alertTypes } from '@cropprice/core/alerts/schemas';
 import { cropTypes } from '@cropprice/core/crop-types';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AlertFormFields, alertFormSchema, alertValues } from './alert-form';
 import { addAlert, changeAlert, deleteAlert, useAlert } from './queries';
@@ -41,9 +41,7 @@ function AlertForm({ alertId, start }: { alertId?: string; start: AlertFields })
         )
       }
     >
-      <FormProvider {...form}>
-        <AlertFormFields />
-      </FormProvider>
+      <AlertFormFields />
       <Text variant="caption" color="muted">
         {t('form.cooldown')}
       </Text>

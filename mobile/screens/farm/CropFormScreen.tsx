@@ -1,6 +1,6 @@
 import type { Crop } from '@cropprice/core/farm/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CropFields, cropFormSchema, cropValues } from './crop-form';
 import { addCrop, changeCrop } from './queries';
@@ -22,9 +22,7 @@ function CropForm({ crop }: { crop?: Crop }) {
       save={(values) => (crop ? changeCrop(crop.id, values) : addCrop(values))}
       needsConnection
     >
-      <FormProvider {...form}>
-        <CropFields />
-      </FormProvider>
+      <CropFields />
     </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import type { Farm } from '@cropprice/core/farm/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FarmFields, farmFormSchema, farmValues } from './farm-form';
 import { saveFarm, useFarm } from './queries';
@@ -18,9 +18,7 @@ function FarmForm({ farm }: { farm: Farm | null }) {
   });
   return (
     <FormScreen title={t('editFarm')} form={form} save={saveFarm} needsConnection>
-      <FormProvider {...form}>
-        <FarmFields />
-      </FormProvider>
+      <FarmFields />
     </FormScreen>
   );
 }

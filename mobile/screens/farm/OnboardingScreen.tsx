@@ -1,6 +1,6 @@
 import type { Farm } from '@cropprice/core/farm/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CropFields, cropFormSchema, cropValues } from './crop-form';
 import { FarmFields, farmFormSchema, farmValues } from './farm-form';
@@ -40,11 +40,9 @@ function OnboardingForm({ farm }: { farm: Farm | null }) {
       saveLabel={t('onboarding.finish')}
       needsConnection
     >
-      <FormProvider {...form}>
-        <FarmFields />
-        <SectionCaption title={t('onboarding.firstCrop')} />
-        <CropFields />
-      </FormProvider>
+      <FarmFields />
+      <SectionCaption title={t('onboarding.firstCrop')} />
+      <CropFields />
     </FormScreen>
   );
 }

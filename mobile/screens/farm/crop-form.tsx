@@ -1,15 +1,14 @@
-import { currentCampaign, harvestYear } from '@cropprice/core/campaign';
+import { currentCampaign } from '@cropprice/core/campaign';
 import { type Crop, cropInput } from '@cropprice/core/farm/schemas';
 import { tonnesField } from '@cropprice/core/fields';
 import type { Language } from '@cropprice/core/language';
 import { numberAsTyped, typedNumber } from '@cropprice/core/typed-number';
 import { randomUUID } from 'expo-crypto';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { DateField } from '@/ui/form/DateField';
-import { campaignOptions, useCropOptions, useGradeOptions } from '@/ui/form/options';
-import { ChoiceField, PickerField } from '@/ui/form/PickerField';
+import { CampaignField, CropTypeField, GradeField } from '@/ui/form/harvest-fields';
 import { NumberField } from '@/ui/form/TextField';
 
 export const cropFormSchema = (language: Language) =>
@@ -26,36 +25,14 @@ export const cropValues = (crop: Crop | undefined, language: Language): CropValu
 });
 
 export function CropFields() {
-  const { t } = useTranslation(['farm', 'common']);
-  const { control, setValue } = useFormContext<CropValues>();
-  const [cropType, campaign] = useWatch({ control, name: ['cropType', 'campaign'] });
-  const campaigns = campaignOptions(campaign).map((option) => ({
-    ...option,
-    detail: t('field.harvest', { year: harvestYear(option.value) }),
-  }));
-
+  const { t } = useTranslation('farm');
+  const { control } = useFormContext<CropValues>();
   return (
     <>
-      <PickerField
-        control={control}
-        name="cropType"
-        label={t('common:field.crop')}
-        options={useCropOptions()}
-        onPicked={(picked) => picked !== cropType && setValue('grade', 'standard')}
-      />
+      <CropTypeField />
       <NumberField control={control} name="expectedTonnes" label={t('field.expected')} unit="t" />
-      <PickerField
-        control={control}
-        name="campaign"
-        label={t('common:field.campaign')}
-        options={campaigns}
-      />
-      <ChoiceField
-        control={control}
-        name="grade"
-        label={t('common:field.grade')}
-        options={useGradeOptions(cropType)}
-      />
+      <CampaignField />
+      <GradeField />
       <DateField
         control={control}
         name="cashNeedDate"

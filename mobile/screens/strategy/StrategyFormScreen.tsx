@@ -1,7 +1,7 @@
 import type { Crop } from '@cropprice/core/farm/schemas';
 import type { Strategy } from '@cropprice/core/strategy/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFarm } from '../farm/queries';
 import { WithCrop } from '../farm/WithCrop';
@@ -40,9 +40,7 @@ function StrategyForm({ crop, saved }: { crop: Crop; saved: Strategy | null }) {
         )
       }
     >
-      <FormProvider {...form}>
-        <StrategyFields limits={limits} />
-      </FormProvider>
+      <StrategyFields limits={limits} />
     </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { type FieldValues, FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../Banner';
@@ -36,6 +36,7 @@ interface Props<Values extends FieldValues, Output, Saved> extends PropsWithChil
   footer?: (close: () => void) => ReactNode;
 }
 
+/** Its children can reach the form with `useFormContext`. */
 export function FormScreen<Values extends FieldValues, Output, Saved>(
   props: Props<Values, Output, Saved>,
 ) {
@@ -72,7 +73,7 @@ export function FormScreen<Values extends FieldValues, Output, Saved>(
     <Screen>
       <Header title={title} subtitle={subtitle} back={back} action={action} />
       <FormBody>
-        {children}
+        <FormProvider {...form}>{children}</FormProvider>
         {footer?.(close)}
       </FormBody>
       <OnKeyboard>
