@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { type ColorName, colors, textStyles } from './theme';
 import { keepAmountsWhole } from '@/i18n/whole-amounts';
@@ -13,6 +13,9 @@ interface Props extends TextProps {
 const variants = StyleSheet.create(textStyles);
 const extras = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
 
+const withWholeAmounts = (child: ReactNode) =>
+  typeof child === 'string' ? keepAmountsWhole(child) : child;
+
 export function Text({
   variant = 'body',
   color = 'ink',
@@ -26,9 +29,9 @@ export function Text({
       style={[variants[variant], { color: colors[color] }, tabular && extras.tabular, style]}
       {...props}
     >
-      {Children.map(children, (child) =>
-        typeof child === 'string' ? keepAmountsWhole(child) : child,
-      )}
+      {Array.isArray(children)
+        ? Children.map(children, withWholeAmounts)
+        : withWholeAmounts(children)}
     </NativeText>
   );
 }
