@@ -35,7 +35,7 @@ export const commonProblems = {
   },
   unknown_crop: {
     en: 'Must be wheat, durum, barley, corn, rapeseed, sunflower or sorghum',
-    fr: 'Culture inconnue',
+    fr: 'Culture attendue : blé, blé dur, orge, maïs, colza, tournesol ou sorgho',
   },
   grade_mismatch: {
     en: 'This grade does not go with the crop',

@@ -17,6 +17,14 @@ export const deskProblems = {
     en: 'The title mentions base juillet. Name the price column “Prix base juillet”, or add a “Base juillet” column of yes or no',
     fr: 'Le titre parle de base juillet. Nommez la colonne « Prix base juillet », ou ajoutez une colonne « Base juillet » (oui ou non)',
   },
+  sheet_month_first: {
+    en: '{{date}} puts the month first, so the other dates may too. Write them all day first (31/10/2029), or save the sheet as xlsx',
+    fr: '{{date}} commence par le mois, et les autres dates peut-être aussi. Écrivez-les toutes comme 31/10/2029, ou enregistrez le tableau en xlsx',
+  },
+  sheet_missing: {
+    en: 'Paste your cells here, or choose a file',
+    fr: 'Collez vos cellules ici, ou choisissez un fichier',
+  },
   sheet_no_prices: {
     en: 'The sheet has no price below its header',
     fr: 'Le tableau ne contient aucun prix sous son en-tête',

@@ -1,6 +1,13 @@
-import { findColumns, headerKey, knownNames, repeatedColumn } from '../table-files/columns';
-import { findMonth } from '../table-files/date-cells';
+import {
+  findColumns,
+  headerKey,
+  knownNames,
+  columnReader,
+  repeatedColumn,
+} from '../table-files/columns';
+import { findMonth, readMonth } from '../table-files/date-cells';
 import { TableError } from '../table-files/errors';
+import type { Row } from '../table-files/rows';
 import type { Table } from '../table-files/table';
 
 /** The first name is the French export's, and the second the English one's. */
@@ -100,14 +107,24 @@ export interface SheetLayout {
   unknownColumns: string[];
 }
 
+/** A month that a spreadsheet has turned into some day is refused, not left out as unknown. */
+function findMonthColumns(header: Row): number[] {
+  return header.cells.flatMap((name, at) => {
+    const looksLikeDate = /^\d+[/.-]\w/.test(name);
+    const month = looksLikeDate ? columnReader(header, [at], readMonth)(header) : findMonth(name);
+    return month ? [at] : [];
+  });
+}
+
 export function findLayout({ header, above }: Table): SheetLayout {
   const positions = findColumns(header, columnNames);
   for (const [first, second] of Object.values(positions)) {
     if (first !== undefined && second !== undefined) throw repeatedColumn(header, first, second);
   }
 
-  const monthColumns = header.cells.flatMap((name, at) => (findMonth(name) ? [at] : []));
-  const isGrid = monthColumns.length > 0 && positions.month.length + positions.price.length === 0;
+  const mayBeGrid = positions.month.length + positions.price.length === 0;
+  const monthColumns = mayBeGrid ? findMonthColumns(header) : [];
+  const isGrid = monthColumns.length > 0;
   const needed: SheetColumn[] = isGrid ? ['crop', 'site'] : ['crop', 'month', 'site', 'price'];
   for (const column of needed) {
     if (positions[column].length > 0) continue;

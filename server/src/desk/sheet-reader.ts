@@ -7,10 +7,11 @@ import {
 } from '@cropprice/core/desk/schemas';
 import { isProblemCode } from '@cropprice/core/problems/index';
 import { findCrop } from '../table-files/crop-cells';
+import { findMonthFirstDate, holdsNumericDate } from '../table-files/day-order';
 import { TableError } from '../table-files/errors';
 import type { Row } from '../table-files/rows';
-import { openTable } from '../table-files/table';
-import { findLayout, sheetHeaderScore } from './sheet-columns';
+import { openTable, type Table } from '../table-files/table';
+import { findLayout, sheetHeaderScore, type SheetLayout } from './sheet-columns';
 import { type Draft, draftReader } from './sheet-rows';
 
 export interface SheetEntry extends Omit<Draft, 'fields'> {
@@ -23,6 +24,27 @@ export interface Sheet {
   faults: TableError[];
   hasTransport: boolean;
   ignored: SheetReport['ignored'];
+}
+
+const tooLong = () => new TableError('sheet_too_long', { limit: MAX_SHEET_PRICES });
+
+async function allRows({ batches }: Table): Promise<Row[]> {
+  let rows: Row[] = [];
+  for await (const batch of batches) {
+    rows = rows.concat(batch);
+    if (rows.length > MAX_SHEET_PRICES) throw tooLong();
+  }
+  return rows;
+}
+
+/** Refused whole: a buyer who corrected only `10/31/2029` would publish `11/03/2029` as March. */
+function requireDayFirst({ above, header }: Table, rows: Row[], { positions }: SheetLayout): void {
+  const dateColumns = [...positions.month, ...positions.expiry];
+  const dependsOnOrder = rows.some(({ cells }) =>
+    dateColumns.some((at) => holdsNumericDate(cells[at] ?? '')),
+  );
+  const evidence = dependsOnOrder && findMonthFirstDate([...above, header, ...rows]);
+  if (evidence) throw new TableError('sheet_month_first', evidence);
 }
 
 /** A footnote, a heading or a row of units: it names no crop, and has one cell or no figure. */
@@ -54,6 +76,9 @@ export async function readSheet(bytes: Uint8Array, defaultExpiry?: string): Prom
   if (layout.positions.expiry.length === 0 && !defaultExpiry) {
     throw new TableError('sheet_expiry_missing');
   }
+  const rows = await allRows(table);
+  requireDayFirst(table, rows, layout);
+
   const sheet: Sheet = {
     entries: [],
     faults: [],
@@ -61,17 +86,12 @@ export async function readSheet(bytes: Uint8Array, defaultExpiry?: string): Prom
     ignored: { columns: layout.unknownColumns, lines: [], sheets: table.otherSheets },
   };
   const draftsOf = draftReader(table, layout, sheet.faults);
-
-  let rowCount = 0;
-  for await (const rows of table.batches) {
-    for (const row of rows) {
-      if (isRemark(row)) sheet.ignored.lines.push(row.line);
-      else for (const draft of draftsOf(row)) addEntry(sheet, draft, defaultExpiry);
-      // Each row can have several faults, so a sheet that is all wrong is cut short too.
-      if (Math.max(++rowCount, sheet.entries.length, sheet.faults.length / 10) > MAX_SHEET_PRICES) {
-        throw new TableError('sheet_too_long', { limit: MAX_SHEET_PRICES });
-      }
-    }
+  for (const row of rows) {
+    if (isRemark(row)) sheet.ignored.lines.push(row.line);
+    else for (const draft of draftsOf(row)) addEntry(sheet, draft, defaultExpiry);
+    // A grid's row gives many prices, or as many faults.
+    if (Math.max(sheet.entries.length, sheet.faults.length / 10) > MAX_SHEET_PRICES)
+      throw tooLong();
   }
   if (sheet.entries.length + sheet.faults.length === 0) throw new TableError('sheet_no_prices');
   return sheet;

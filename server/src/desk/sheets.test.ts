@@ -208,6 +208,10 @@ describe('preview and apply', () => {
     ['Culture;Livraison;Prix\nBlé;12/2027;200', 'sheet_column_missing'],
     [`${HEADER};Prix rendu\n${row('A', 200)};206`, 'column_repeated'],
     [`Prix base juillet 2027\n${sheet(row('A', 200))}`, 'sheet_base_in_title'],
+    [sheet(row('A', 200), 'Blé;12/2027;B;200;6;01/31/2027'), 'sheet_month_first'],
+    [`Prices of 12/28/2026\n${sheet('Blé;12/2027;A;200;6;02/03/2027')}`, 'sheet_month_first'],
+    ['Culture;Site;01/01/2028;02/01/2028\nBlé;A;200;201', 'cell_day_for_month'],
+    ['Culture;Site;Nov 2027;27-Dec\nBlé;A;200;201', 'cell_not_a_month'],
     [sheet(...Array(20_001).fill(row('A', 200))), 'sheet_too_long'],
   ])('a whole sheet is refused (%#)', async (file, code) => {
     expect((await (await newDesk()).apply(file, 'closeMissing=true')).body.error.code).toBe(code);
@@ -241,6 +245,16 @@ describe('layouts', () => {
       'Culture;Mois;Site;Prix rendu base juillet (€/t)\nBlé;déc-27;A;150',
     );
     expect(bids).toMatchObject([{ priceEurT: 154.19, terms: 'rendu' }]);
+  });
+
+  test('a phone number, or an unread month-first date beside ISO ones, raises no doubt', async () => {
+    for (const [expiry, remark] of [
+      ['03/02/2027', '02.18.12.34.56'],
+      ['2027-02-03', '12/28/2026'],
+    ]) {
+      const { bids } = await rowsOf(`${HEADER};Note\nBlé;12/2027;A;200;6;${expiry};${remark}`);
+      expect(bids).toMatchObject([{ expiresAt: '2027-02-03T22:59:59.999Z' }]);
+    }
   });
 
   test('a grid gives a bid for each month that has a price', async () => {
