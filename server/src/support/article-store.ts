@@ -24,7 +24,7 @@ const builtIn = languages.flatMap((language) =>
 
 // No picture or frame: showing an article must contact no other host.
 const allowedHtml: sanitizeHtml.IOptions = {
-  allowedTags: ['p', 'br', 'h2', 'h3', 'ul', 'ol', 'li', 'strong', 'b', 'em', 'i', 'a'],
+  allowedTags: 'p br h2 h3 ul ol li strong b em i a table thead tbody tr th td'.split(' '),
   allowedAttributes: { a: ['href'] },
   allowedSchemes: ['https', 'http', 'mailto', 'tel'],
 };
@@ -33,7 +33,7 @@ const allowedHtml: sanitizeHtml.IOptions = {
 function toSafeHtml(typed: string): string {
   const html = sanitizeHtml(typed, allowedHtml).trim();
   if (!html) throw invalidField('body', 'empty_article');
-  if (/<(p|h\d|ul|ol)>/.test(html)) return html;
+  if (/<(p|h\d|ul|ol|table)>/.test(html)) return html;
   const paragraphs = html
     .split(/\s*\n\s*\n\s*/)
     .map((text) => `<p>${text.replaceAll('\n', '<br />')}</p>`);

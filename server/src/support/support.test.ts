@@ -36,6 +36,13 @@ describe('help articles', () => {
     ]);
   });
 
+  test('a table is kept, without its attributes', async () => {
+    const { body } = await publish(
+      '<table background="//example.org">\n<tr><td>15</td></tr></table>',
+    );
+    expect(body.body).toBe('<table>\n<tr><td>15</td></tr></table>');
+  });
+
   test('plain text keeps its paragraphs and its signs', async () => {
     const { body } = await publish('Under < 15 % & clean\nor dried\n\nThen sell');
     expect(body.body).toBe('<p>Under &lt; 15 % &amp; clean<br />or dried</p>\n<p>Then sell</p>');
