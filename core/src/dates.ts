@@ -54,8 +54,17 @@ function parisOffset(time: number): number {
 
 const parisWallTime = (instant: Date) => instant.getTime() + parisOffset(instant.getTime());
 
-export const parisDay = (instant: Date): Day =>
-  dayFromNumber(Math.floor(parisWallTime(instant) / DAY_MS));
+// Lists ask for the day of one same "now" at every row.
+let lastAsked = { time: NaN, day: '' };
+
+export function parisDay(instant: Date): Day {
+  const time = instant.getTime();
+  if (time !== lastAsked.time) {
+    lastAsked = { time, day: dayFromNumber(Math.floor(parisWallTime(instant) / DAY_MS)) };
+  }
+  return lastAsked.day;
+}
+
 export const parisMonth = (instant: Date): Month => monthOf(parisDay(instant));
 /** Minutes since midnight on a Paris clock. */
 export const parisMinutes = (instant: Date): number =>
