@@ -26,9 +26,11 @@ export interface LiveEvent {
 
 /**
  * What the server sends on `/api/v1/live`, once the client's first message, `{token}`, is
- * accepted. On `ready`, which can come again, a client reads everything anew to catch up.
+ * accepted. On `ready`, which can come again, a client reads anew to catch up. It may skip what it
+ * began to read in the last `quietMs`, during which nothing changed for it.
  */
-export type LiveMessage = { type: 'ready' } | { type: 'ping' } | ({ type: 'changed' } & LiveEvent);
+export type LiveMessage =
+  { type: 'ready'; quietMs: number } | { type: 'ping' } | ({ type: 'changed' } & LiveEvent);
 
 export const LIVE_PING_MS = 25_000;
 /** The WebSocket close code for a token that is refused, expired or signed out. */

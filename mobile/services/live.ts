@@ -7,7 +7,7 @@ import {
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { checkConnection, isOnline, onConnectionChange } from './connection';
-import { queryClient, refreshAfter } from './query-client';
+import { catchUp, refreshAfter } from './live-refresh';
 import { tokenFor } from './session';
 import { apiUrl } from '@/config/server';
 
@@ -43,10 +43,7 @@ function receive(message: LiveMessage): void {
   if (message.type === 'changed') void refreshAfter(message);
   else {
     setLive(true);
-    const cached = queryClient.getQueryCache().getAll();
-    for (const topic of new Set(cached.map(({ queryKey }) => queryKey[0]))) {
-      if (topic !== 'instance') void refreshAfter({ topic });
-    }
+    catchUp(message.quietMs);
   }
   for (const { topic, listener } of topicListeners) {
     if (message.type === 'ready' || message.topic === topic) listener();

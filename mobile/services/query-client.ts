@@ -1,7 +1,7 @@
 import type { CropType } from '@cropprice/core/crop-types';
 import { DAY_MS, MINUTE_MS } from '@cropprice/core/dates';
-import type { LiveEvent, LiveTopic } from '@cropprice/core/live';
-import { type Query, QueryClient } from '@tanstack/react-query';
+import type { LiveTopic } from '@cropprice/core/live';
+import { QueryClient } from '@tanstack/react-query';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -27,36 +27,4 @@ export const queryClient = new QueryClient({
 /** Reads again everything under these topics. Resolves when what is on screen is fresh. */
 export async function refresh(...topics: LiveTopic[]): Promise<void> {
   await Promise.all(topics.map((topic) => queryClient.invalidateQueries({ queryKey: [topic] })));
-}
-
-const PAUSE_BETWEEN_READS_MS = 500;
-const waiting = new Map<string, LiveEvent[]>();
-
-const concerns = ({ cropTypes }: LiveEvent, { meta }: Query) =>
-  !cropTypes || !meta?.cropType || cropTypes.includes(meta.cropType);
-
-/**
- * Refreshes after a live event. A read under way may predate the change, so it is awaited and then
- * repeated. Cancelling it instead would let a busy feed starve a slow connection.
- */
-export async function refreshAfter(event: LiveEvent): Promise<void> {
-  const queued = waiting.get(event.topic);
-  if (queued) return void queued.push(event);
-
-  const pending = [event];
-  const queryKey = [event.topic] as const;
-  waiting.set(event.topic, pending);
-  while (pending.length > 0) {
-    await queryClient.refetchQueries(
-      { queryKey, fetchStatus: 'fetching' },
-      { cancelRefetch: false },
-    );
-    const events = pending.splice(0);
-    await queryClient.invalidateQueries({
-      queryKey,
-      predicate: (query) => events.some((each) => concerns(each, query)),
-    });
-    await new Promise((resolve) => setTimeout(resolve, PAUSE_BETWEEN_READS_MS));
-  }
-  waiting.delete(event.topic);
 }

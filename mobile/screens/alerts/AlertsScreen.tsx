@@ -7,7 +7,7 @@ import { useUnreadCount } from '../notifications/useUnreadCount';
 import { AlertList } from './AlertList';
 import { type FarmerTabs, useFarmerNavigation } from '@/app/navigation';
 import { onLiveTopic } from '@/services/live';
-import { refreshAfter } from '@/services/query-client';
+import { refreshAfter } from '@/services/live-refresh';
 import { Header } from '@/ui/Header';
 import { IconButton } from '@/ui/IconButton';
 import { OfflineBanner } from '@/ui/OfflineBanner';

@@ -9,6 +9,7 @@ import {
 import type { WebSocket } from 'ws';
 import type { Caller } from '../access/callers';
 import { type Database, type Db, notify } from '../db/database';
+import { trackQuiet } from './quiet';
 
 export type Audience = { userIds: string[] } | { role: Role };
 
@@ -45,12 +46,17 @@ export async function openLiveHub(database: Database, clock: Clock): Promise<Liv
   // Each client is in the rooms of its user id, its role, and everyone.
   const rooms = new Map<string, Set<LiveClient>>();
   const room = (name: string): Iterable<LiveClient> => rooms.get(name) ?? [];
+  const quiet = trackQuiet();
 
   await database.listen(CHANNEL, (payload) => {
     const { to, event } = JSON.parse(payload) as { to: string[]; event: LiveEvent };
+    quiet.broken(to);
     for (const name of to) deliver(room(name), { type: 'changed', ...event });
   });
-  database.onResumed(() => deliver(room(EVERYONE), { type: 'ready' }));
+  database.onResumed(() => {
+    quiet.broken([EVERYONE]);
+    deliver(room(EVERYONE), { type: 'ready', quietMs: 0 });
+  });
 
   const heartbeat = setInterval(() => {
     const now = clock();
@@ -58,6 +64,7 @@ export async function openLiveHub(database: Database, clock: Clock): Promise<Liv
       if (caller.tokenExpiresAt <= now) socket.close(LIVE_TOKEN_REFUSED);
     }
     deliver(room(EVERYONE), { type: 'ping' });
+    quiet.forgetOld();
   }, LIVE_PING_MS);
 
   return {
@@ -77,7 +84,7 @@ export async function openLiveHub(database: Database, clock: Clock): Promise<Liv
           if (rooms.get(name)?.size === 0) rooms.delete(name);
         }
       });
-      deliver([client], { type: 'ready' });
+      deliver([client], { type: 'ready', quietMs: quiet.millisecondsIn(names) });
     },
     clientsOf: (userId) => [...room(userId)],
     close: () => clearInterval(heartbeat),
