@@ -35,7 +35,10 @@ const leadersBy = (amount: SQL) => sql`
 const shortlists = (buyerId: string, bidIds: string[]) => sql`
   published as materialized (select * from ${bids} where ${isAnyOf(bids.id, bidIds)}),
   counts as materialized (select crop_type, count(*) from published group by crop_type),
-  top_prices as materialized (${leadersBy(sql`price_cents`)}),
+  top_prices as materialized (
+    select jsonb_object_agg(site_key, ids) as ids_by_site from (
+      select site_key, jsonb_agg(id) as ids from (${leadersBy(sql`price_cents`)}) leaders
+      group by site_key) sites),
   top_nets as materialized (
     select * from published where id in (
       select id from (
@@ -50,8 +53,8 @@ const shortlists = (buyerId: string, bidIds: string[]) => sql`
 
 const candidates = sql`
   select * from top_nets union all
-  select * from top_prices where site_key = any(array(
-    select site_key from transport_costs
+  select * from ${bids} where id = any(array(
+    select jsonb_array_elements_text(ids_by_site -> site_key)::uuid from top_prices, transport_costs
     where farmer_id = alerts.user_id and buyer_id = follows.buyer_id))`;
 
 const isWanted = sql`
