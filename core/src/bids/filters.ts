@@ -32,7 +32,7 @@ export type BidGroup = Filterable & MonthSummary;
 export function bidGroups(buyers: BidSummary['buyers'], quotes: readonly ListedBid[]): BidGroup[] {
   return [
     ...buyers.flatMap(({ id: buyerId, region: buyerRegion, followed, months }) =>
-      months.map((month) => ({ ...month, ownerFarmerId: null, buyerId, buyerRegion, followed })),
+      months.map((month) => ({ ownerFarmerId: null, buyerId, buyerRegion, followed, ...month })),
     ),
     ...quotes.map((quote) => ({ ...quote, count: 1, bestNetPriceEurT: quote.netPriceEurT })),
   ];

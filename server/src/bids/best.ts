@@ -1,15 +1,14 @@
 // The best bid: the top of a crop's unfiltered list, passing over "check this price".
-import type { Cents } from '@cropprice/core/amounts';
+import { plausibleCeiling } from '@cropprice/core/bids/pricing';
 import { quoteAsBid } from '@cropprice/core/bids/quotes';
 import type { CropBestBid, ListedBid } from '@cropprice/core/bids/schemas';
-import type { CropType } from '@cropprice/core/crop-types';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import { buyers, profiles } from '../accounts/tables';
 import type { Context } from '../context';
 import { type Db, queryRows } from '../db/database';
 import { crops } from '../farm/tables';
 import { isAnyOf, type Moment, momentOf } from './bids';
-import { type CeilingOf, ceilingsFor } from './ceiling';
+import { marketsOfCrops, valueByMarket } from './by-market';
 import { selectListed, toListedBid } from './listed';
 import { isOpenQuote, quoteCollection } from './quotes';
 import { RANK_ORDER, rankedBids } from './ranking';
@@ -34,36 +33,18 @@ export function bestBidFor(viewer: Viewer, moment: Moment, ceilingCents: Operand
     ) candidates ${RANK_ORDER} limit 1`;
 }
 
-/** A JSON object of ceilings, keyed as `CEILING_KEY` is, for the markets of these crops. */
-async function ceilingsOfCrops(db: Db, context: Context, chosen: SQL): Promise<string> {
-  const markets = await db
-    .selectDistinct({ cropType: crops.cropType, campaign: crops.campaign, place: profiles.region })
-    .from(crops)
-    .innerJoin(profiles, eq(profiles.id, crops.farmerId))
-    .where(chosen);
-  const byCropType = new Map<CropType, CeilingOf>();
-  const ceilings: Record<string, Cents> = {};
-  for (const { cropType, campaign, place } of markets) {
-    const ceilingOf = byCropType.get(cropType) ?? (await ceilingsFor(db, context, cropType));
-    byCropType.set(cropType, ceilingOf);
-    ceilings[`${cropType}${campaign}${place ?? ''}`] = ceilingOf(campaign, place);
-  }
-  return JSON.stringify(ceilings);
-}
-
-const CEILING_KEY = sql`concat(${crops.cropType}, ${crops.campaign}, ${profiles.region})`;
-
 /**
  * A query for the best bid of every crop that meets `chosen`, a condition on the crops table. It
  * gives `crop_id`, `bid_id`, `net_cents`, `buyer_name` and `negotiated`; crops without a bid are out.
  */
 export async function bestBidsQuery(db: Db, context: Context, chosen: SQL): Promise<SQL> {
-  const ceilings = await ceilingsOfCrops(db, context, chosen);
+  const markets = await marketsOfCrops(db, context, chosen);
+  const ceiling = valueByMarket(markets, ({ price }) => plausibleCeiling(price));
   return sql`
     select ${crops.id} as crop_id, best.id as bid_id, best.net as net_cents, best.buyer_name,
       best.negotiated
     from ${crops} join ${profiles} on ${profiles.id} = ${crops.farmerId},
-      lateral (select (${ceilings}::text::jsonb ->> ${CEILING_KEY})::int as cents offset 0) ceiling,
+      lateral (select ${ceiling}::int as cents offset 0) ceiling,
       lateral (${bestBidFor(crops, momentOf(context.clock()), sql`ceiling.cents`)}) best
     where ${chosen}`;
 }

@@ -7,6 +7,7 @@ import type { Feature } from '../feature';
 import { bidRoutes } from './bid-routes';
 import { openAt } from './bids';
 import { buyerRoutes } from './buyer-routes';
+import { openBidsCache } from './cache';
 import { seedBids } from './demo';
 import { bids } from './tables';
 import { writeBids } from './write';
@@ -22,7 +23,8 @@ async function markLapsedBids({ db, clock }: Context): Promise<void> {
 }
 
 export const bidsFeature: Feature = {
-  routes(api, context) {
+  async routes(api, context) {
+    await openBidsCache(context);
     bidRoutes(api, context);
     buyerRoutes(api, context);
   },

@@ -181,9 +181,11 @@ test('a bid leaves at its expiry, before any job has run, and stays readable', a
   );
   server.advance(HOUR_MS - 1);
   expect(ids(await farmer.list())).toEqual([brief, lasting]);
+  expect((await farmer.summary()).months).toMatchObject([{ count: 2, bestNetPriceEurT: 220 }]);
 
   server.advance(1);
   expect(ids(await farmer.list())).toEqual([lasting]);
+  expect((await farmer.summary()).months).toMatchObject([{ count: 1, bestNetPriceEurT: 200 }]);
   await server.runJobs('lapsed bids');
   expect((await farmer.best()).id).toBe(lasting);
   expect((await farmer.get(`/bids/${brief}`)).status).toBe('expired');
@@ -206,6 +208,26 @@ test('a price over 30% above the market is never the best, unless its buyer is f
 
   await farmer.put(`/follows/${a.buyerId}`);
   expect(await farmer.best()).toMatchObject({ id: doubtful, checkPrice: false });
+  expect((await farmer.summary()).months.at(-1).bestNetPriceEurT).toBe(260.01);
+});
+
+test('a summary follows each change of a bid, and shows nothing of another farmer’s settings', async () => {
+  const harvest = newHarvest(server);
+  const [buyer, farmer, other] = [
+    await server.buyer(),
+    await harvest.grower(),
+    await harvest.grower(),
+  ];
+  const bestNets = async (reader) =>
+    (await reader.summary()).months.map((month) => month.bestNetPriceEurT);
+  const [id] = await harvest.publish(buyer, { priceEurT: 200 });
+  await farmer.setCost(buyer, 'Voves', 6);
+  expect([await bestNets(farmer), await bestNets(other)]).toEqual([[194], [200]]);
+
+  await harvest.publish(buyer, { id, priceEurT: 190 });
+  expect([await bestNets(farmer), await bestNets(other)]).toEqual([[184], [190]]);
+  await closeBids(server, buyer, [id]);
+  expect([await bestNets(farmer), await bestNets(other)]).toEqual([[], []]);
 });
 
 test('a crop without bids has an empty list and no best bid', async () => {

@@ -1,3 +1,4 @@
+import { monthSummaries } from '@cropprice/core/bids/filters';
 import { arrangeBids, openQuotes } from '@cropprice/core/bids/list';
 import { bestBid } from '@cropprice/core/bids/order';
 import fc from 'fast-check';
@@ -70,6 +71,12 @@ test('the phone, from pages cached before the farmer’s changes, ranks as the s
       arrangeBids({ ...sources, filters }),
     );
     expect(await farmer.best()).toEqual(bestBid(arrangeBids(sources)));
+    const groups = arrangeBids(sources).map((bid) => ({
+      ...bid,
+      count: 1,
+      bestNetPriceEurT: bid.netPriceEurT,
+    }));
+    expect((await farmer.summary()).months).toEqual(monthSummaries(groups));
   });
   await fc.assert(property, { seed: 2027, numRuns: 12, endOnFailure: true });
 });

@@ -1,86 +1,58 @@
 import { bidGroups, monthSummaries } from '@cropprice/core/bids/filters';
 import { isSameKind } from '@cropprice/core/bids/list';
+import type { CropKind } from '@cropprice/core/bids/quotes';
 import type { BidSummary, MonthSummary } from '@cropprice/core/bids/schemas';
 import { fold } from '@cropprice/core/text';
-import { and, count, eq, not, sql } from 'drizzle-orm';
 import { buyers } from '../accounts/tables';
 import type { Context } from '../context';
 import { type Db, queryRows } from '../db/database';
 import { bestBidFor, type BestRow, readBest } from './best';
-import { eurosOrNull } from './bids';
+import { eurosOrNull, isAnyOf } from './bids';
+import { type Group, groupsFor } from './groups';
 import type { Scope } from './scope';
-import { bids, follows, transportCosts } from './tables';
-import { costOfSite, countsFor, farmerNetCents, isOfKind, isPlausibleFor } from './viewer';
+import { isFollowedBy } from './viewer';
 
-async function buyersPresent(db: Db, { viewer, moment, ceiling }: Scope) {
-  const { farmerId } = viewer;
-  const groups = db
-    .select({
-      buyerId: bids.buyerId,
-      deliveryMonth: bids.deliveryMonth,
-      count: count().as('count'),
-      bestNet: sql<number | null>`max(${farmerNetCents})
-        filter (where ${isPlausibleFor(farmerId, ceiling)})`.as('best_net'),
-    })
-    .from(bids)
-    .leftJoin(transportCosts, costOfSite(farmerId))
-    .where(and(isOfKind(bids, viewer), countsFor(farmerId, moment)))
-    .groupBy(bids.buyerId, bids.deliveryMonth)
-    .as('groups');
-  const rows = await db
-    .select()
-    .from(groups)
-    .innerJoin(buyers, eq(buyers.id, groups.buyerId))
-    .leftJoin(follows, and(eq(follows.farmerId, farmerId), eq(follows.buyerId, buyers.id)))
-    .orderBy(groups.deliveryMonth);
-
-  const present = new Map<string, BidSummary['buyers'][number]>();
-  for (const row of rows) {
-    const { profileId, ...buyer } = row.buyers;
-    const { deliveryMonth, count, bestNet } = row.groups;
-    const months: MonthSummary[] = present.get(buyer.id)?.months ?? [];
-    months.push({ deliveryMonth, count, bestNetPriceEurT: eurosOrNull(bestNet) });
-    present.set(buyer.id, { ...buyer, followed: row.follows !== null, months });
+async function buyersOf(db: Db, farmerId: string, groups: Group[]): Promise<BidSummary['buyers']> {
+  const months = new Map<string, MonthSummary[]>();
+  for (const { buyerId, deliveryMonth, count, bestNet } of groups) {
+    const month = { deliveryMonth, count, bestNetPriceEurT: eurosOrNull(bestNet) };
+    months.set(buyerId, [...(months.get(buyerId) ?? []), month]);
   }
-  return [...present.values()].sort((a, b) => fold(a.name).localeCompare(fold(b.name)));
+  const { id, name, kind, region, verified } = buyers;
+  const followed = isFollowedBy(farmerId, id).mapWith(Boolean);
+  const rows = await db
+    .select({ id, name, kind, region, verified, followed })
+    .from(buyers)
+    .where(isAnyOf(id, [...months.keys()]));
+  return rows
+    .map((buyer) => ({ buyer, order: fold(buyer.name) }))
+    .sort((a, b) => a.order.localeCompare(b.order))
+    .map(({ buyer }) => ({ ...buyer, months: months.get(buyer.id) ?? [] }));
 }
 
-async function otherKinds(
-  db: Db,
-  { viewer, moment, quotes }: Scope,
-): Promise<BidSummary['others']> {
-  const others = await db
-    .select({ campaign: bids.campaign, grade: bids.grade, count: count() })
-    .from(bids)
-    .where(
-      and(
-        eq(bids.cropType, viewer.cropType),
-        not(isOfKind(bids, viewer)),
-        countsFor(viewer.farmerId, moment),
-      ),
-    )
-    .groupBy(bids.campaign, bids.grade);
-  for (const { campaign, grade } of quotes.filter((quote) => !isSameKind(quote, viewer))) {
-    const known = others.find((other) => other.campaign === campaign && other.grade === grade);
-    if (known) known.count += 1;
-    else others.push({ campaign, grade, count: 1 });
+function countByKind(entries: (CropKind & { count?: number })[]): BidSummary['others'] {
+  const kinds = new Map<string, BidSummary['others'][number]>();
+  for (const { campaign, grade, count = 1 } of entries) {
+    const key = campaign + grade;
+    kinds.set(key, { campaign, grade, count: count + (kinds.get(key)?.count ?? 0) });
   }
-  return others.sort((a, b) => (a.campaign + a.grade).localeCompare(b.campaign + b.grade));
+  return [...kinds].sort(([a], [b]) => a.localeCompare(b)).map(([, kind]) => kind);
 }
 
 export async function summarize(context: Context, scope: Scope): Promise<BidSummary> {
   const { db } = context;
-  const { viewer } = scope;
-  const [present, others, bestRows] = await Promise.all([
-    buyersPresent(db, scope),
-    otherKinds(db, scope),
+  const { viewer, quotes } = scope;
+  const isListed = (entry: CropKind) => isSameKind(entry, viewer);
+  const [groups, bestRows] = await Promise.all([
+    groupsFor(context, scope),
     queryRows<BestRow>(db, bestBidFor(viewer, scope.moment, scope.ceiling)),
   ]);
+  const present = await buyersOf(db, viewer.farmerId, groups.filter(isListed));
+  const others = countByKind([...groups, ...quotes].filter((entry) => !isListed(entry)));
   const [best = null] = (await readBest(context, viewer.farmerId, bestRows)).values();
-  const quotes = scope.quotes.filter((quote) => isSameKind(quote, viewer));
   return {
     best,
-    months: monthSummaries(bidGroups(present, quotes)),
+    months: monthSummaries(bidGroups(present, quotes.filter(isListed))),
     buyers: present,
     otherCount: others.reduce((sum, other) => sum + other.count, 0),
     others,

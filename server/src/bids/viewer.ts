@@ -29,9 +29,9 @@ export const isFollowedBy = (farmerId: Operand, buyerId?: SQLWrapper): SQL =>
 export const countsFor = (farmerId: Operand, moment: Moment): SQL =>
   sql`(${isOpen(bids, moment)} and not ${isMarked(hiddenBuyers, farmerId)})`;
 
-/** The bid is not marked "check this price". */
+/** The bid is not marked "check this price". As an `or`, the planner would split the index scan. */
 export const isPlausibleFor = (farmerId: Operand, ceilingCents: Operand): SQL =>
-  sql`(${bids.priceCents} <= ${ceilingCents} or ${isFollowedBy(farmerId)})`;
+  sql`case when ${bids.priceCents} <= ${ceilingCents} then true else ${isFollowedBy(farmerId)} end`;
 
 /** The condition that left-joins the farmer's transport cost to a bid. */
 export const costOfSite = (farmerId: Operand): SQL =>

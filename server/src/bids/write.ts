@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { type Db, takeTurn } from '../db/database';
 import { Refusal } from '../http/refusal';
 import { isAnyOf, openAt } from './bids';
+import { bidsChanged } from './cache';
 import { type BidToSave, type Revision, revise } from './revision';
 import { bidPrices, type BidRow, bids } from './tables';
 
@@ -97,9 +98,10 @@ export async function writeBids(
   return { saved, closed };
 }
 
-async function tellApps(tx: Db, { live }: Context, buyerId: string, touched: BidRow[]) {
-  const cropTypes = [...new Set(touched.map(({ cropType }) => cropType))];
-  await live.send(tx, { role: 'farmer' }, { topic: 'bids', cropTypes });
+async function tellApps(tx: Db, context: Context, buyerId: string, touched: BidRow[]) {
   const owners = await tx.select().from(buyers).where(eq(buyers.id, buyerId));
-  await live.send(tx, { userIds: owners.map(({ profileId }) => profileId) }, { topic: 'desk' });
+  const userIds = owners.map(({ profileId }) => profileId);
+  await context.live.send(tx, { userIds }, { topic: 'desk' });
+  const cropTypes = touched.map(({ cropType }) => cropType);
+  await bidsChanged(tx, context, cropTypes);
 }

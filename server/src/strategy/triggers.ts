@@ -1,10 +1,13 @@
 import { parisDay } from '@cropprice/core/dates';
 import { type SQL, sql } from 'drizzle-orm';
 import { bestBidsQuery } from '../bids/best';
+import { isAnyOf } from '../bids/bids';
+import { valueByMarket } from '../bids/by-market';
 import type { Context } from '../context';
 import { type Db, queryRows } from '../db/database';
+import { crops } from '../farm/tables';
 import { fireTrancheAlerts } from './alert-rules';
-import { type CropMarket, marketsOf, strategiesWithMarket } from './market-prices';
+import { marketsOf, type PricedMarket, sourcedPriceIn, strategiesIn } from './market-prices';
 
 export const tellStrategyChanged = (tx: Db, { live }: Context, userIds: string[]) =>
   live.send(tx, { userIds }, { topic: 'strategy' });
@@ -57,26 +60,39 @@ export const withinReachOf = (chosenBids: SQL): SQL => sql`crops.id in (
 
 // In these, `scope` is a condition on the crops table.
 
-export async function triggerOnMarket(tx: Db, context: Context, markets: CropMarket[], scope: SQL) {
+export async function triggerOnMarket(
+  tx: Db,
+  context: Context,
+  markets: PricedMarket[],
+  scope: SQL,
+) {
   if (markets.length === 0) return;
+  const cents = sql`${valueByMarket(markets, ({ price }) => price.cents)}::int`;
   await triggerTranches(
     tx,
     context,
-    sql`select strategies.crop_id, market.cents, market.price
-      from ${strategiesWithMarket(markets)} where ${scope}`,
+    sql`select strategies.crop_id, ${cents} as cents, ${sourcedPriceIn(markets)} as price
+      from ${strategiesIn(markets)}
+      where ${scope} and ${cents} >= (
+        select min(trigger_cents) from tranches where strategy_id = strategies.id and status = 'open')`,
   );
 }
 
 export async function triggerOnBids(tx: Db, context: Context, scope: SQL): Promise<void> {
-  const awaitingAPrice = sql`${scope} and exists (
-    select from strategies join tranches on tranches.strategy_id = strategies.id
-    where strategies.crop_id = crops.id and ${canTrigger(context.clock())})`;
+  const awaitingAPrice = await queryRows<{ id: string }>(
+    tx,
+    sql`select id from crops where ${scope} and exists (
+      select from strategies join tranches on tranches.strategy_id = strategies.id
+      where strategies.crop_id = crops.id and ${canTrigger(context.clock())})`,
+  );
+  if (awaitingAPrice.length === 0) return;
+  const ids = awaitingAPrice.map(({ id }) => id);
   await triggerTranches(
     tx,
     context,
     sql`select crop_id, net_cents as cents, jsonb_build_object(
         'source', 'bid', 'name', buyer_name, 'priceEurT', net_cents * 0.01) as price
-      from (${await bestBidsQuery(tx, context, awaitingAPrice)}) best`,
+      from (${await bestBidsQuery(tx, context, isAnyOf(crops.id, ids))}) best`,
   );
 }
 
