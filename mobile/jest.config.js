@@ -38,7 +38,7 @@ function project(platform) {
       '^axios$': require.resolve('axios'),
       ...preset.moduleNameMapper,
     },
-    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/timed-updates.ts'],
   };
 }
 

@@ -1,0 +1,16 @@
+// Two things redraw a screen from a timer of their own, at any moment of a test. React asks that
+// each such update run inside `act`, so that its effects are done before the test goes on.
+import { notifyManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
+
+const FRAME_MS = 16;
+
+// A reply from the server.
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
+// The end of a native animation, on which the stack drops or settles a screen.
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
+  (_animation, _node, _config, onEnd) =>
+    setTimeout(() => void act(() => onEnd({ finished: true })), FRAME_MS),
+);
