@@ -1,3 +1,4 @@
+import { describeFileProblem } from '@cropprice/core/file-problem';
 import { describeProblem, isProblemCode } from '@cropprice/core/problems/index';
 import { currentLanguage, i18n } from './i18n';
 import { ApiError } from '@/services/http';
@@ -13,5 +14,5 @@ export function errorText(error: unknown): string {
   if (field) return fieldErrorText(field.code);
   // A newer server may know codes that this app does not.
   if (!isProblemCode(error.code)) return i18n.t('unexpectedError');
-  return describeProblem(error.code, currentLanguage(), error.values);
+  return describeFileProblem(error.code, currentLanguage(), error.values);
 }

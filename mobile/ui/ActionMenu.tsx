@@ -9,10 +9,12 @@ interface Props {
   title: string;
   /** False leaves an action out. */
   actions: (ComponentProps<typeof MenuRow> | false)[];
+  /** While an action waits for the server. */
+  busy?: boolean;
 }
 
 /** A header's "more" button. Its sheet closes when an action is chosen. */
-export function ActionMenu({ label, title, actions }: Props) {
+export function ActionMenu({ label, title, actions, busy }: Props) {
   const [open, setOpen] = useState(false);
   const closing = (action: () => unknown) => () => {
     setOpen(false);
@@ -21,7 +23,7 @@ export function ActionMenu({ label, title, actions }: Props) {
 
   return (
     <>
-      <IconButton icon="more-horizontal" label={label} onPress={() => setOpen(true)} />
+      <IconButton icon="more-horizontal" label={label} busy={busy} onPress={() => setOpen(true)} />
       {open && (
         <Sheet title={title} onClose={() => setOpen(false)}>
           <View className="px-6">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { colors } from './theme';
+import { BAR_TEXT_SCALE, colors } from './theme';
 import { Touchable } from './Touchable';
 import { useIsOnline } from '@/services/connection';
 
@@ -13,7 +13,7 @@ const looks = {
   secondary: { fill: 'bg-field', text: 'body' },
   danger: { fill: 'bg-red', text: 'page' },
   link: { fill: '', text: 'teal' },
-  disabled: { fill: 'bg-line', text: 'muted' },
+  disabled: { fill: 'border border-line', text: 'muted' },
 } as const;
 
 interface Props {
@@ -25,6 +25,8 @@ interface Props {
   disabled?: boolean;
   /** Offline, the button is disabled and says so. */
   needsConnection?: boolean;
+  /** In a header, where its text grows no more than the title's. */
+  inBar?: boolean;
   className?: string;
 }
 
@@ -34,6 +36,7 @@ export function Button({
   look = 'primary',
   icon,
   busy,
+  inBar,
   className = '',
   ...props
 }: Props) {
@@ -60,7 +63,12 @@ export function Button({
       )}
       {busy && <ActivityIndicator color={colors[text]} aria-hidden />}
       {!busy && shownIcon && <Icon name={shownIcon} size={18} color={text} />}
-      <Text variant="heading" color={text} className="relative shrink text-center">
+      <Text
+        variant="heading"
+        color={text}
+        maxFontSizeMultiplier={inBar ? BAR_TEXT_SCALE : undefined}
+        className="relative shrink text-center"
+      >
         {cutOff ? t('needsConnection') : label}
       </Text>
     </Touchable>

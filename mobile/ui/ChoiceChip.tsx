@@ -31,7 +31,7 @@ export function ChoiceChip({
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={onPress}
-      className="min-h-12 max-w-full justify-center"
+      className="min-h-12 max-w-full justify-center py-1"
     >
       <View
         className={`min-h-10 min-w-12 flex-row items-center justify-center gap-1.5 rounded-3xl py-1 pr-3.5 ${picture ? 'pl-1.5' : 'pl-3.5'} ${selected ? 'bg-button' : 'bg-field'}`}

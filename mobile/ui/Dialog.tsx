@@ -48,20 +48,19 @@ export function DialogHost() {
 
   return (
     <DialogLayer label={title} onClose={() => answer(false)}>
-      <View className="flex-1 items-center justify-center bg-scrim px-4 py-10">
-        <ScrollView
-          className="w-80 max-w-full grow-0 rounded-2xl bg-page"
-          contentContainerClassName="gap-3 p-5"
-        >
-          <Text role="heading" variant="title" className="text-center">
-            {title}
-          </Text>
-          {!!message && (
-            <Text variant="small" color="muted" className="text-center">
-              {message}
+      <View className="flex-1 items-center justify-center bg-scrim px-4 py-12">
+        <View className="max-h-full w-80 max-w-full rounded-2xl bg-page py-5">
+          <ScrollView className="grow-0" contentContainerClassName="gap-3 px-5">
+            <Text role="heading" variant="title" className="text-center">
+              {title}
             </Text>
-          )}
-          <View className="mt-2 flex-row flex-wrap-reverse gap-2">
+            {!!message && (
+              <Text variant="small" color="muted" className="text-center">
+                {message}
+              </Text>
+            )}
+          </ScrollView>
+          <View className="mt-5 flex-row flex-wrap-reverse gap-2 px-5">
             <Button
               look="secondary"
               label={cancelLabel}
@@ -75,7 +74,7 @@ export function DialogHost() {
               className="grow"
             />
           </View>
-        </ScrollView>
+        </View>
       </View>
     </DialogLayer>
   );

@@ -1,6 +1,7 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from './Text';
 import type { ColorName } from './theme';
+import { useTextWidth } from './useTextWidth';
 
 interface Props {
   label: string;
@@ -10,12 +11,12 @@ interface Props {
 }
 
 const PRICE_WIDTH = 112;
+const LABEL_WIDTH = 96;
 
 /** A label over a value. Figures share a row's width, and stack when large text would split a price. */
 export function Figure({ label, value, note, color }: Props) {
-  const { fontScale } = useWindowDimensions();
   return (
-    <View className="flex-1" style={{ minWidth: PRICE_WIDTH * Math.min(fontScale, 2) }}>
+    <View className="flex-1" style={{ minWidth: useTextWidth(PRICE_WIDTH) }}>
       <Text variant="caption" color="muted">
         {label}
       </Text>
@@ -31,11 +32,14 @@ export function Figure({ label, value, note, color }: Props) {
   );
 }
 
-/** A label at the left and its value at the right. */
+/** Tabular figures also widen the hyphens of a name. */
+const startsWithNumber = (value: string) => /^[+−]?\d/.test(value);
+
+/** A label at the left and its value at the right, or under it when there is no room for both. */
 export function FigureRow({ label, value, note, color }: Props) {
   return (
-    <View className="flex-row items-start justify-between gap-4 py-1">
-      <View className="shrink">
+    <View className="flex-row flex-wrap items-start gap-x-4 py-1">
+      <View className="flex-1" style={{ minWidth: useTextWidth(LABEL_WIDTH) }}>
         <Text variant="small" color="muted">
           {label}
         </Text>
@@ -45,7 +49,12 @@ export function FigureRow({ label, value, note, color }: Props) {
           </Text>
         )}
       </View>
-      <Text variant="label" color={color} tabular className="max-w-[65%] text-right">
+      <Text
+        variant="label"
+        color={color}
+        tabular={startsWithNumber(value)}
+        className="ml-auto max-w-full text-right"
+      >
         {value}
       </Text>
     </View>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { BAR_TEXT_SCALE } from './theme';
 
 interface Props {
   title: string;
@@ -24,11 +25,22 @@ export function Header({ title, subtitle, back = true, action }: Props) {
         )}
       </View>
       <View className="flex-1">
-        <Text role="heading" variant="title" numberOfLines={2} className="text-center">
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          className="text-center"
+        >
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" color="muted" className="text-center">
+          <Text
+            variant="caption"
+            color="muted"
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            className="text-center"
+          >
             {subtitle}
           </Text>
         )}

@@ -1,21 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Avatar } from './Avatar';
 import { Text } from './Text';
+import { BAR_TEXT_SCALE } from './theme';
 import { Touchable } from './Touchable';
 import { useSharedNavigation } from '@/app/navigation';
 import { useIsOnline } from '@/services/connection';
 import { useProfile } from '@/store/store';
-
-export function Avatar({ name }: { name: string }) {
-  return (
-    <View className="h-12 w-12 items-center justify-center rounded-full bg-tint" aria-hidden>
-      <Text variant="title" color="teal" maxFontSizeMultiplier={1.3}>
-        {[...name][0]?.toUpperCase()}
-      </Text>
-    </View>
-  );
-}
 
 /** The top of each role's first tab. The avatar opens the profile; children are round actions. */
 export function HomeHeader({ subtitle, children }: PropsWithChildren<{ subtitle?: string }>) {
@@ -33,11 +25,21 @@ export function HomeHeader({ subtitle, children }: PropsWithChildren<{ subtitle?
         />
       </Touchable>
       <View className="flex-1 px-3">
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
           {t('greeting', { name: displayName })}
         </Text>
         {!!subtitle && (
-          <Text variant="small" color="muted" numberOfLines={1}>
+          <Text
+            variant="small"
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

@@ -29,6 +29,8 @@ interface Props<Value> {
   onClose: () => void;
   /** By default, when the list is long. */
   searchable?: boolean;
+  /** Under the title, such as a `DemoChip`. */
+  header?: ReactNode;
 }
 
 const LONG_LIST = 12;
@@ -39,6 +41,7 @@ export function PickerSheet<Value>({
   value,
   onPick,
   onClose,
+  header,
   searchable = options.length > LONG_LIST,
 }: Props<Value>) {
   const { t } = useTranslation();
@@ -50,7 +53,9 @@ export function PickerSheet<Value>({
   const renderOption = ({ item, index }: { item: Option<Value>; index: number }) => (
     <>
       {!!item.group && item.group !== shown[index - 1]?.group && (
-        <SectionCaption title={item.group} />
+        <View className={index > 0 ? 'pt-3' : ''}>
+          <SectionCaption title={item.group} />
+        </View>
       )}
       <Touchable
         role="radio"
@@ -78,6 +83,7 @@ export function PickerSheet<Value>({
 
   return (
     <Sheet title={title} onClose={onClose} tall={searchable}>
+      {header && <View className="px-6 pb-2">{header}</View>}
       {searchable && (
         <View className="px-6 pb-2">
           <SearchField value={query} onChange={setQuery} />

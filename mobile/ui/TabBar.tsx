@@ -5,7 +5,7 @@ import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { useKeyboardIsOpen } from './phone-input';
 import { Text } from './Text';
-import { colors } from './theme';
+import { BAR_TEXT_SCALE, colors } from './theme';
 import { Touchable } from './Touchable';
 
 export interface TabItem {
@@ -61,7 +61,7 @@ function Tab({
         variant="tag"
         color={active ? 'page' : 'barText'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         className="-mt-2.5"
       >
         {label}

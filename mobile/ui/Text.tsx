@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { type ColorName, colors, textStyles } from './theme';
+import { type ColorName, colors, maxTextScales, textStyles } from './theme';
 import { keepAmountsWhole } from '@/i18n/whole-amounts';
 
 interface Props extends TextProps {
@@ -27,6 +27,7 @@ export function Text({
   return (
     <NativeText
       style={[variants[variant], { color: colors[color] }, tabular && extras.tabular, style]}
+      maxFontSizeMultiplier={maxTextScales[variant]}
       {...props}
     >
       {Array.isArray(children)

@@ -51,6 +51,14 @@ export const textStyles = {
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
 } as const;
 
+/** How far the system's text size may enlarge what is large already. The rest has no limit. */
+export const maxTextScales: Partial<Record<keyof typeof textStyles, number>> = {
+  hero: 1.5,
+  figure: 1.7,
+};
+/** For the text of bars that never scroll away, and would otherwise take half of a small screen. */
+export const BAR_TEXT_SCALE = 1.3;
+
 /** A pale fill and its strong text, for chips and banners. */
 export const tones = {
   neutral: { fill: 'field', text: 'muted' },

@@ -59,7 +59,7 @@ export function EditAlertScreen({ alertId }: { alertId: string }) {
   const { t } = useTranslation('alerts');
   const gone = <EmptyState picture="search" message={t('form.gone')} />;
   return (
-    <LoadedScreen query={useAlert(alertId)} missing={gone}>
+    <LoadedScreen title={t('form.edit')} query={useAlert(alertId)} missing={gone}>
       {(alert) => alert && <AlertForm alertId={alert.id} start={alert} />}
     </LoadedScreen>
   );

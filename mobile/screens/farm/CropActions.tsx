@@ -1,4 +1,5 @@
 import type { Crop } from '@cropprice/core/farm/schemas';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { deleteCrop } from './queries';
 import { useFarmerNavigation } from '@/app/navigation';
@@ -12,6 +13,12 @@ export function CropActions({ crop }: { crop: Crop }) {
   const navigation = useFarmerNavigation();
   const name = useHarvestName()(crop);
   const edit = () => navigation.navigate('EditCrop', { cropId: crop.id });
+  const deletion = useMutation({
+    mutationFn: () => deleteCrop(crop.id),
+    // The farmer may have gone elsewhere while the server was slow.
+    onSuccess: () => navigation.isFocused() && navigation.popTo('Home'),
+    onError: showError,
+  });
 
   async function askThenDelete() {
     const confirmed = await confirm({
@@ -20,13 +27,14 @@ export function CropActions({ crop }: { crop: Crop }) {
       confirmLabel: t('common:delete'),
       danger: true,
     });
-    if (confirmed) await deleteCrop(crop.id).then(() => navigation.popTo('Home'), showError);
+    if (confirmed) deletion.mutate();
   }
 
   return (
     <ActionMenu
       label={t('crop.actions')}
       title={name}
+      busy={deletion.isPending}
       actions={[
         { icon: 'edit-2', label: t('crop.edit'), onPress: edit },
         { icon: 'trash-2', label: t('crop.delete'), danger: true, onPress: askThenDelete },

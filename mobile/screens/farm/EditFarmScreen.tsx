@@ -24,5 +24,10 @@ function FarmForm({ farm }: { farm: Farm | null }) {
 }
 
 export function EditFarmScreen() {
-  return <LoadedScreen query={useFarm()}>{(farm) => <FarmForm farm={farm} />}</LoadedScreen>;
+  const { t } = useTranslation('farm');
+  return (
+    <LoadedScreen title={t('editFarm')} query={useFarm()}>
+      {(farm) => <FarmForm farm={farm} />}
+    </LoadedScreen>
+  );
 }

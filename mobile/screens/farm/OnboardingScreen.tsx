@@ -30,7 +30,12 @@ function OnboardingForm({ farm }: { farm: Farm | null }) {
       title={t('onboarding.title')}
       back={false}
       action={
-        <Button look="link" label={t('onboarding.skip')} onPress={() => navigation.goBack()} />
+        <Button
+          look="link"
+          inBar
+          label={t('onboarding.skip')}
+          onPress={() => navigation.goBack()}
+        />
       }
       form={form}
       save={async ({ name, region, currency, storageTonnes, ...crop }) => {
@@ -48,5 +53,10 @@ function OnboardingForm({ farm }: { farm: Farm | null }) {
 }
 
 export function OnboardingScreen() {
-  return <LoadedScreen query={useFarm()}>{(farm) => <OnboardingForm farm={farm} />}</LoadedScreen>;
+  const { t } = useTranslation('farm');
+  return (
+    <LoadedScreen title={t('onboarding.title')} query={useFarm()}>
+      {(farm) => <OnboardingForm farm={farm} />}
+    </LoadedScreen>
+  );
 }

@@ -16,6 +16,7 @@ export function DateField<Values extends FieldValues, Output>(props: FieldProps<
   const { t } = useTranslation();
   const format = useFormat();
   const { field, error } = useField(props);
+  const { ref } = field;
   const [open, setOpen] = useState(false);
   const day = field.value as Day | null;
 
@@ -27,6 +28,7 @@ export function DateField<Values extends FieldValues, Output>(props: FieldProps<
   return (
     <Field {...props} error={error}>
       <PickerButton
+        ref={ref}
         label={props.label}
         text={day ? format.day(day) : undefined}
         icon="calendar"

@@ -16,10 +16,14 @@ interface Props {
 export default function DayCalendar({ value, onPick }: Props) {
   const thisYear = new Date().getFullYear();
   const theme = useTheme<MD3Theme>();
-  // The calendar fades the month's name, which in our grey would be too pale to read.
-  const darker = { ...theme, colors: { ...theme.colors, onSurfaceVariant: colors.ink } };
+  // The calendar fades the month's name and sets the days small: both are hard to read outdoors.
+  const legible = {
+    ...theme,
+    colors: { ...theme.colors, onSurfaceVariant: colors.ink },
+    fonts: { ...theme.fonts, bodySmall: theme.fonts.bodyLarge },
+  };
   return (
-    <ThemeProvider theme={darker}>
+    <ThemeProvider theme={legible}>
       <Calendar
         mode="single"
         locale={useLanguage()}

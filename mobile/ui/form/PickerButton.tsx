@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -13,6 +13,8 @@ interface Props {
   picture?: ReactNode;
   icon?: IconName;
   invalid?: boolean;
+  /** A form focuses its first invalid field, which scrolls it into sight on the web. */
+  ref?: Ref<View>;
 }
 
 /** The grey pill that opens a picker. */
@@ -23,11 +25,13 @@ export function PickerButton({
   picture,
   icon = 'chevron-down',
   invalid,
+  ref,
 }: Props) {
   const { t } = useTranslation();
   const shown = text ?? t('choose');
   return (
     <Touchable
+      ref={ref}
       aria-label={`${label}, ${shown}`}
       onPress={() => {
         Keyboard.dismiss();

@@ -18,11 +18,13 @@ export function PickerField<Values extends FieldValues, Output, Value>(
 ) {
   const { label, options, onPicked } = props;
   const { field, error } = useField(props);
+  const { ref } = field;
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === field.value);
   return (
     <Field {...props} error={error}>
       <PickerButton
+        ref={ref}
         label={label}
         text={chosen?.label}
         picture={chosen?.picture}
