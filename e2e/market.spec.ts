@@ -203,7 +203,9 @@ test('the forward curve, the basis and past campaigns are one tap away', async (
 
   await page.getByRole('tab', { name: 'Basis' }).click();
   await expect(chart(page)).toHaveAccessibleName('Basis over time, 1 year');
-  await expect(shown(page, /^[+−]?\d+\.\d\d vs \w+ \d{4}$/)).toBeVisible();
+  await expect(
+    shown(page, /^Rouen pays (\d+\.\d\d\s€\/t (more|less) than|the same as) \w+\s\d{4}$/),
+  ).toBeVisible();
   await expectAccessible(page);
 
   await page.getByRole('tab', { name: 'Campaigns' }).click();

@@ -5,12 +5,12 @@ import type { MarketOverview } from '@cropprice/core/market/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FiveYearRange, FiveYearVerdict } from './FiveYears';
+import { FiveYearRange, FiveYearVerdict } from './history/FiveYears';
 import { InsightLinks } from './insights/InsightLinks';
-import { PriceHistorySection } from './PriceHistorySection';
+import { PriceHistorySection } from './history/PriceHistorySection';
 import { pricesOf } from './queries';
-import { Quotes } from './Quotes';
-import type { OwnMarks } from './usePriceChart';
+import { LatestPrices } from './latest/LatestPrices';
+import type { OwnMarks } from './history/usePriceChart';
 import { useSelection } from './useSelection';
 import { EmptyState } from '@/ui/EmptyState';
 
@@ -29,12 +29,12 @@ export function CropMarket({ overview, cropType, campaign, own }: Props) {
   const [maturities, setMaturities] = useState<Partial<Record<CropType, string>>>({});
   const onMaturity = (series: string) => setMaturities({ ...maturities, [cropType]: series });
   const selection = useSelection(overview, cropType, { campaign, maturity: maturities[cropType] });
-  const quotes = <Quotes overview={overview} selection={selection} onMaturity={onMaturity} />;
+  const latest = <LatestPrices overview={overview} selection={selection} onMaturity={onMaturity} />;
 
   if (!selection.traded && pricesOf(overview, cropType).places.length === 0) {
     return (
       <>
-        {quotes}
+        {latest}
         <EmptyState picture="chart" title={t('empty.title')} message={t('empty.message')} />
       </>
     );
@@ -42,7 +42,7 @@ export function CropMarket({ overview, cropType, campaign, own }: Props) {
   return (
     <>
       <View className="gap-1">
-        {quotes}
+        {latest}
         <FiveYearVerdict selection={selection} />
         <PriceHistorySection {...{ selection, own, range, onMaturity }} onRange={setRange} />
       </View>

@@ -2,7 +2,7 @@ import type { MarketOverview } from '@cropprice/core/market/schemas';
 import { notifyManager, useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MarketPlaceholder } from './ChartPlaceholder';
+import { MarketPlaceholder } from './placeholders';
 import { useOverview } from './queries';
 import { useFormat } from '@/i18n/format';
 import { useIsOnline } from '@/services/connection';

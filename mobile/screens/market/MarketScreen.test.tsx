@@ -6,7 +6,7 @@ import { Modal } from 'react-native';
 import { BestFuturesFigure } from './BestFuturesFigure';
 import { MarketScreen } from './MarketScreen';
 import { MarketTab } from './MarketTab';
-import { priceOn, usefulRange } from './periods';
+import { priceOn, usefulRange } from './history/periods';
 import { marketRoutes } from './routes';
 import { selectSeries } from './selection';
 import { formats } from '@/i18n/format';
@@ -81,7 +81,7 @@ test('the chosen place is the one that is shared, and that the basis is of', asy
     expect.stringContaining(`${weeks[0]},physical,rapeseed,Moselle,470.00`),
   );
 
-  fireEvent.press(await screen.findByText(`Moselle −10.00 vs ${month(front)}`));
+  fireEvent.press(await screen.findByText(`Moselle pays 10.00 €/t less than ${month(front)}`));
   expect(await screen.findByText('−10.00 €/t')).toBeOnTheScreen();
 });
 

@@ -1,12 +1,14 @@
 import type { CropType } from '@cropprice/core/crop-types';
 import { useTranslation } from 'react-i18next';
 import { CropMarket } from './CropMarket';
-import { CropStrip } from './CropStrip';
 import { MarketPage } from './MarketPage';
 import { useCropOrder } from './useCropOrder';
 import { useFarmerNavigation } from '@/app/navigation';
 import { refresh } from '@/services/query-client';
+import { ChoiceChip } from '@/ui/ChoiceChip';
+import { ChoiceStrip } from '@/ui/ChoiceStrip';
 import { Header } from '@/ui/Header';
+import { CropPicture } from '@/ui/pictures/CropPicture';
 import { Screen } from '@/ui/Screen';
 import { useRefresh } from '@/ui/useRefresh';
 
@@ -21,11 +23,17 @@ export function MarketScreen({ cropType: linked }: { cropType?: CropType }) {
   return (
     <Screen>
       <Header title={t('tab.market')} back={false} action={button} />
-      <CropStrip
-        crops={crops}
-        value={cropType}
-        onChange={(picked) => navigation.setParams({ cropType: picked })}
-      />
+      <ChoiceStrip role="radiogroup" aria-label={t('field.crop')} chosenKey={cropType}>
+        {crops.map((each) => (
+          <ChoiceChip
+            key={each}
+            label={t(`crop.${each}`)}
+            picture={<CropPicture cropType={each} size={28} />}
+            selected={each === cropType}
+            onPress={() => navigation.setParams({ cropType: each })}
+          />
+        ))}
+      </ChoiceStrip>
       <MarketPage>
         {(overview) => <CropMarket overview={overview} cropType={cropType} />}
       </MarketPage>

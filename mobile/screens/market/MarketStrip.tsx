@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Rect } from 'react-native-svg';
 import { Change } from './Change';
-import { PriceAge } from './PriceAge';
+import { PriceAge } from './latest/PriceAge';
 import { useOverview } from './queries';
 import { selectSeries, type Series } from './selection';
 import { useCropOrder } from './useCropOrder';

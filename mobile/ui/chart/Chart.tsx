@@ -2,14 +2,12 @@ import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { textStyles } from '../theme';
 import { Crosshair } from './Crosshair';
-import { frameOf } from './frame';
+import { frameOf, MAX_TEXT_SCALE } from './frame';
 import type { ChartContent, Point } from './model';
 import { Plot } from './Plot';
 import { wordingOf } from './wording';
 import { useFormat } from '@/i18n/format';
 
-/** Past this, the axes' labels would leave no room for the line. The table scales freely. */
-const MAX_TEXT_SCALE = 1.3;
 const PAGE = { gutters: 32, widest: 672 };
 
 interface Props<P extends Point> {

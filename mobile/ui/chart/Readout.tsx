@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../Text';
 import { colors } from '../theme';
-import type { Frame } from './frame';
+import { type Frame, MAX_TEXT_SCALE } from './frame';
 import type { Point } from './model';
 import { Swatch } from './Swatch';
 import type { Description } from './wording';
@@ -13,7 +13,6 @@ interface Props<P extends Point> {
 }
 
 const DOT = 12;
-const MAX_TEXT_SCALE = 1.3;
 const small = { maxFontSizeMultiplier: MAX_TEXT_SCALE, numberOfLines: 1 };
 
 const moveTo = (x: number, y: number) => ({ transform: [{ translateX: x }, { translateY: y }] });
@@ -50,7 +49,7 @@ export function Readout<P extends Point>({ time, description, frame }: Props<P>)
               <Text variant="caption" color="body" style={styles.name} {...small}>
                 {line.label}
               </Text>
-              <Text variant="tag" tabular {...small}>
+              <Text variant="tag" tabular style={styles.price} {...small}>
                 {price}
               </Text>
             </View>
@@ -95,5 +94,6 @@ const styles = StyleSheet.create({
   atRight: { right: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   name: { flexGrow: 1, flexShrink: 1, paddingRight: 4 },
+  price: { flexShrink: 0 },
   note: { paddingLeft: 22 },
 });

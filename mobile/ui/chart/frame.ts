@@ -25,6 +25,8 @@ export interface Frame extends Size {
   extremes: { high: Point; low: Point } | null;
 }
 
+/** Past this, a chart's text would leave no room for the line. The table scales freely. */
+export const MAX_TEXT_SCALE = 1.3;
 /** Keeps a dot on the first or last day whole. */
 const SIDE_MARGIN = 6;
 const TAG_PADDING = 8;

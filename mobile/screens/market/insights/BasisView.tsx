@@ -5,16 +5,17 @@ import type { ChartRange } from '@cropprice/core/market/ranges';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChartPlaceholder, useChartHeight } from '../ChartPlaceholder';
-import { dailyRanges, periodOf, spanOf, within } from '../periods';
-import { PlacePill } from '../PlacePill';
+import { ChartPlaceholder } from '../placeholders';
+import { useChartHeight } from '../history/useChartHeight';
+import { dailyRanges, periodOf, spanOf, within } from '../history/periods';
+import { PlacePill } from '../latest/PlacePill';
 import { pricesOf } from '../queries';
-import { RangePicker } from '../RangePicker';
-import { ProxyRemark, Remark } from '../Remark';
-import { marketColors } from '../selection';
+import { RangePicker } from '../history/RangePicker';
+import { ProxyRemark, Remark } from '../history/Remark';
+import { marketColors, type Selection } from '../selection';
 import { Headline } from './Headline';
 import { type InsightProps, useBasis } from './insights';
-import { useTakeaways } from './useTakeaways';
+import { useContractName, useTakeaways } from './useTakeaways';
 import { useFormat } from '@/i18n/format';
 import { Chart } from '@/ui/chart/Chart';
 import type { ChartContent } from '@/ui/chart/model';
@@ -23,17 +24,30 @@ import { EmptyState } from '@/ui/EmptyState';
 import { FigureRow } from '@/ui/Figure';
 import { QueryView } from '@/ui/QueryView';
 
-function Sum({ place, points }: { place: string; points: readonly BasisPoint[] }) {
+/** The two prices behind the last basis, and the period's average. */
+function BasisFigures({
+  selection,
+  points,
+}: {
+  selection: Selection;
+  points: readonly BasisPoint[];
+}) {
   const { t } = useTranslation('market');
   const format = useFormat();
+  const contractName = useContractName(selection);
   const last = points.at(-1);
   if (!last) return null;
   const average = roundHalfUp(points.reduce((sum, { cents }) => sum + cents, 0) / points.length);
-  const contract = last.maturity ? format.month(last.maturity) : t('front');
   return (
     <View>
-      <FigureRow label={place} value={format.pricePerTonne(toEuros(last.physicalCents))} />
-      <FigureRow label={contract} value={format.pricePerTonne(toEuros(last.futuresCents))} />
+      <FigureRow
+        label={selection.physical.series}
+        value={format.pricePerTonne(toEuros(last.physicalCents))}
+      />
+      <FigureRow
+        label={contractName(last.maturity)}
+        value={format.pricePerTonne(toEuros(last.futuresCents))}
+      />
       <FigureRow label={t('basis.average')} value={`${format.signed(toEuros(average))}\u00a0€/t`} />
     </View>
   );
@@ -43,7 +57,7 @@ function Sum({ place, points }: { place: string; points: readonly BasisPoint[] }
 export function BasisView({ overview, selection }: InsightProps) {
   const { t } = useTranslation('market');
   const format = useFormat();
-  const takeaways = useTakeaways();
+  const takeaways = useTakeaways(selection);
   const height = useChartHeight();
   const [range, setRange] = useState<ChartRange>('1Y');
   const query = useBasis(selection);
@@ -62,7 +76,8 @@ export function BasisView({ overview, selection }: InsightProps) {
       span: spanOf(period, [points]),
       dividers: rollsOf(points).map(({ point }) => point.time),
       signed: true,
-      noteOf: ({ maturity }) => (maturity ? `vs ${format.month(maturity)}` : undefined),
+      noteOf: ({ maturity }) =>
+        maturity ? t('basis.versus', { contract: format.month(maturity) }) : undefined,
     };
     return points.length > 0 ? { points, chart } : undefined;
   }, [basis, range, today, t, format]);
@@ -85,7 +100,7 @@ export function BasisView({ overview, selection }: InsightProps) {
         <RangePicker ranges={dailyRanges} value={range} onChange={setRange} />
         {shown && <TableButton content={shown.chart} />}
       </View>
-      <Sum place={physical.series} points={shown?.points ?? []} />
+      <BasisFigures selection={selection} points={shown?.points ?? []} />
       <View className="gap-1">
         <Remark>{t('basis.meaning')}</Remark>
         <ProxyRemark selection={selection} />

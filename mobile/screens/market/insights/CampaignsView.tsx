@@ -6,9 +6,11 @@ import type { PricePoint } from '@cropprice/core/market/series';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChartPlaceholder, useChartHeight } from '../ChartPlaceholder';
-import { useHistory } from '../queries';
-import { Remark } from '../Remark';
+import { ChartPlaceholder } from '../placeholders';
+import { useChartHeight } from '../history/useChartHeight';
+import { PlacePill } from '../latest/PlacePill';
+import { pricesOf, useHistory } from '../queries';
+import { Remark } from '../history/Remark';
 import { dailyPrices, longSeries } from '../selection';
 import { useLineName } from '../useSeriesName';
 import { CampaignRow } from './CampaignRow';
@@ -83,8 +85,8 @@ function Overlay({ points, today }: { points: readonly PricePoint[]; today: Day 
     now === undefined || known.length === 0
       ? t('campaigns.about')
       : t('campaigns.above', {
-          above: known.filter((cents) => cents < now).length,
-          count: known.length,
+          count: known.filter((cents) => cents < now).length,
+          total: known.length,
         });
 
   return (
@@ -109,7 +111,7 @@ function Overlay({ points, today }: { points: readonly PricePoint[]; today: Day 
 }
 
 /** This campaign laid over the previous five, from July to June. */
-export function CampaignsView({ selection }: InsightProps) {
+export function CampaignsView({ overview, selection }: InsightProps) {
   const { t } = useTranslation('market');
   const { cropType, today, lead, futures, physical, traded } = selection;
   const lineName = useLineName(cropType);
@@ -120,20 +122,24 @@ export function CampaignsView({ selection }: InsightProps) {
 
   return (
     <>
-      <View
-        role="radiogroup"
-        aria-label={t('markets')}
-        className="-mb-2 flex-row flex-wrap gap-x-2"
-      >
-        {choices.map((each) => (
-          <ChoiceChip
-            key={each.market}
-            label={lineName(each)}
-            selected={each === series}
-            onPress={() => setMarket(each.market)}
-          />
-        ))}
-      </View>
+      {choices.length === 1 ? (
+        <PlacePill prices={pricesOf(overview, cropType)} place={physical.series} lead />
+      ) : (
+        <View
+          role="radiogroup"
+          aria-label={t('markets')}
+          className="-mb-2 flex-row flex-wrap gap-x-2"
+        >
+          {choices.map((each) => (
+            <ChoiceChip
+              key={each.market}
+              label={lineName(each)}
+              selected={each === series}
+              onPress={() => setMarket(each.market)}
+            />
+          ))}
+        </View>
+      )}
       <QueryView query={query} placeholder={<ChartPlaceholder />}>
         {({ points }) =>
           points.length > 0 ? (

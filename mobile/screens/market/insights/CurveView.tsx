@@ -7,8 +7,8 @@ import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Change } from '../Change';
-import { useChartHeight } from '../ChartPlaceholder';
-import { ProxyRemark, Remark } from '../Remark';
+import { useChartHeight } from '../history/useChartHeight';
+import { ProxyRemark, Remark } from '../history/Remark';
 import { marketColors } from '../selection';
 import { Headline } from './Headline';
 import { type InsightProps, useCurve } from './insights';
@@ -19,11 +19,13 @@ import type { ChartContent, Point } from '@/ui/chart/model';
 import { EmptyState } from '@/ui/EmptyState';
 import { SectionCaption } from '@/ui/Section';
 import { Text } from '@/ui/Text';
+import { useTextWidth } from '@/ui/useTextWidth';
 
 /** The chart's values as a list, by harvest. A price of an earlier day than the rest says so. */
 function Contracts({ curve, lastDay }: { curve: readonly CurvePoint[]; lastDay: string }) {
   const { t } = useTranslation('market');
   const format = useFormat();
+  const minWidth = useTextWidth(88);
   return (
     <View>
       {curve.map(({ maturity, campaign, cents, spread, day, stale }, index) => (
@@ -33,8 +35,12 @@ function Contracts({ curve, lastDay }: { curve: readonly CurvePoint[]; lastDay: 
               <SectionCaption title={t('maturity.harvest', { year: harvestYear(campaign) })} />
             </View>
           )}
-          <View accessible testID="curve-row" className="min-h-11 flex-row items-center gap-3 py-1">
-            <View className="flex-1">
+          <View
+            accessible
+            testID="curve-row"
+            className="min-h-11 flex-row flex-wrap content-center items-center justify-end gap-x-3 py-1"
+          >
+            <View className="flex-1" style={{ minWidth }}>
               <Text>{format.month(maturity)}</Text>
               {day < lastDay && (
                 <Text variant="caption" color={stale ? 'amber' : 'muted'}>
@@ -57,7 +63,7 @@ function Contracts({ curve, lastDay }: { curve: readonly CurvePoint[]; lastDay: 
 export function CurveView(props: InsightProps) {
   const { t } = useTranslation('market');
   const format = useFormat();
-  const takeaways = useTakeaways();
+  const takeaways = useTakeaways(props.selection);
   const height = useChartHeight();
   const curve = useCurve(props);
 

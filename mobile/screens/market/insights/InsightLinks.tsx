@@ -21,12 +21,12 @@ export function InsightLinks({
 }) {
   const { t } = useTranslation('market');
   const navigation = useFarmerNavigation();
-  const takeaways = useTakeaways();
   const selection = useSelection(overview, cropType);
+  const takeaways = useTakeaways(selection);
   const basis = useBasis(selection).data?.points.at(-1);
   const summaries = {
     curve: takeaways.curve(useCurve({ overview, selection })),
-    basis: basis ? `${selection.physical.series} ${takeaways.basis(basis)}` : t('basis.about'),
+    basis: basis ? takeaways.basis(basis) : t('basis.about'),
     campaigns: t('campaigns.about'),
   };
 

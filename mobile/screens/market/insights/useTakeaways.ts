@@ -2,13 +2,28 @@ import { toEuros } from '@cropprice/core/amounts';
 import { harvestYear } from '@cropprice/core/campaign';
 import type { BasisPoint } from '@cropprice/core/market/basis';
 import type { CurvePoint } from '@cropprice/core/market/curve';
+import { FRONT } from '@cropprice/core/market/series';
 import { useTranslation } from 'react-i18next';
+import type { Selection } from '../selection';
+import { useLineName } from '../useSeriesName';
 import { useFormat } from '@/i18n/format';
 
+/** Names a contract of the selection's futures, with its crop when that is a proxy. */
+export function useContractName({ cropType, futures }: Selection) {
+  const lineName = useLineName(cropType);
+  return (maturity: string | null) =>
+    lineName({
+      market: 'futures',
+      cropType: futures?.cropType ?? cropType,
+      series: maturity ?? FRONT,
+    });
+}
+
 /** What a view comes down to, in one line: on its link, and again over its chart. */
-export function useTakeaways() {
+export function useTakeaways(selection: Selection) {
   const { t } = useTranslation('market');
   const format = useFormat();
+  const contractName = useContractName(selection);
   return {
     /** Grain in store can wait only for its own harvest's maturities, so those are compared. */
     curve(curve: readonly CurvePoint[]): string {
@@ -21,15 +36,15 @@ export function useTakeaways() {
       return t(best.cents > nearest.cents ? 'curve.laterPaysMore' : 'curve.nearestPaysMost', {
         year: harvestYear(nearest.campaign),
         nearest: format.month(nearest.maturity),
-        best: format.month(best.maturity),
+        best: contractName(best.maturity),
         spread: format.pricePerTonne(toEuros(best.cents - nearest.cents)),
       });
     },
-    /** −17,00 vs Déc. 2026 */
     basis: ({ cents, maturity }: BasisPoint): string =>
-      t('basis.versus', {
-        basis: format.signed(toEuros(cents)),
-        contract: maturity ? format.month(maturity) : t('front'),
+      t(cents > 0 ? 'basis.above' : cents < 0 ? 'basis.below' : 'basis.level', {
+        place: selection.physical.series,
+        gap: format.pricePerTonne(toEuros(Math.abs(cents))),
+        contract: contractName(maturity),
       }),
   };
 }

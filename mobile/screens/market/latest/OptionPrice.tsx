@@ -1,7 +1,7 @@
 import type { LatestPrice } from '@cropprice/core/market/schemas';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Change } from './Change';
+import { Change } from '../Change';
 import { useFormat } from '@/i18n/format';
 import { Text } from '@/ui/Text';
 

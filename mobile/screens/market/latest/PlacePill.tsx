@@ -4,12 +4,13 @@ import type { CropPrices } from '@cropprice/core/market/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionPrice } from './OptionPrice';
-import { marketColors } from './selection';
+import { marketColors } from '../selection';
 import { SeriesPill } from './SeriesPill';
-import { useGradeName } from './useGradeName';
-import { usePlaces } from './usePlaces';
+import { useGradeName } from '../useGradeName';
+import { usePlaces } from '../usePlaces';
 import { useFormat } from '@/i18n/format';
 import { useProfile } from '@/store/store';
+import { DemoChip } from '@/ui/DemoChip';
 import { PickerSheet } from '@/ui/PickerSheet';
 
 interface Props {
@@ -55,6 +56,7 @@ export function PlacePill({ prices, place, lead }: Props) {
       {open && (
         <PickerSheet
           title={t('place.title')}
+          header={<DemoChip />}
           options={[...new Set([...priced.keys(), ...referencePlaces[prices.cropType]])].map(
             optionOf,
           )}

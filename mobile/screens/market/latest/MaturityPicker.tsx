@@ -10,8 +10,9 @@ import type { CropPrices, LatestPrice } from '@cropprice/core/market/schemas';
 import { FRONT } from '@cropprice/core/market/series';
 import { useTranslation } from 'react-i18next';
 import { OptionPrice } from './OptionPrice';
-import { useMaturities } from './queries';
+import { useMaturities } from '../queries';
 import { useFormat } from '@/i18n/format';
+import { DemoChip } from '@/ui/DemoChip';
 import { PickerSheet } from '@/ui/PickerSheet';
 
 interface Props {
@@ -66,6 +67,12 @@ export function MaturityPicker({ prices, today, ...picker }: Props) {
       .map(({ maturity, latest }) => optionOf(maturity, latest)),
   ];
   return (
-    <PickerSheet title={t('maturity.title')} options={options} searchable={false} {...picker} />
+    <PickerSheet
+      title={t('maturity.title')}
+      header={<DemoChip />}
+      options={options}
+      searchable={false}
+      {...picker}
+    />
   );
 }

@@ -1,11 +1,6 @@
-import { useWindowDimensions } from 'react-native';
 import { Rect } from 'react-native-svg';
-import { clamp } from '@/ui/chart/scales';
+import { useChartHeight } from './history/useChartHeight';
 import { Placeholder } from '@/ui/placeholders/Placeholder';
-
-/** Leaves room for the price above the chart and the ranges below it, on a small phone too. */
-export const useChartHeight = () =>
-  Math.round(clamp(useWindowDimensions().height * 0.28, 180, 340));
 
 export function ChartPlaceholder() {
   const height = useChartHeight();

@@ -5,16 +5,17 @@ import type { PricePoint } from '@cropprice/core/market/series';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useHistory } from './queries';
-import { dailyPrices, longSeries, type Selection } from './selection';
+import { useHistory } from '../queries';
+import { dailyPrices, longSeries, type Selection } from '../selection';
 import { useFormat } from '@/i18n/format';
 import { Card } from '@/ui/Card';
 import { clamp } from '@/ui/chart/scales';
 import { Chip } from '@/ui/Chip';
 import { Text } from '@/ui/Text';
+import { useTextWidth } from '@/ui/useTextWidth';
 
 /** Undefined while the history loads, and null when it is too short to tell. */
-function usePosition({ lead, today }: Selection) {
+function useRangePosition({ lead, today }: Selection) {
   const { data: history, isFetching } = useHistory(lead.latest && dailyPrices(longSeries(lead)));
   const cents = lead.latest && toCents(lead.latest.priceEurT);
   const position = useMemo(() => {
@@ -33,18 +34,23 @@ const verdictOf = (pct: number) => (pct < 100 / 3 ? 'low' : pct > 200 / 3 ? 'hig
 export function FiveYearVerdict({ selection }: { selection: Selection }) {
   const { t } = useTranslation('market');
   const format = useFormat();
-  const position = usePosition(selection);
+  const position = useRangePosition(selection);
+  const minWidth = useTextWidth(140);
   if (!position) return position === undefined && <View className="h-8" />;
 
   const { cents, low, high, higherThanPct, fiveYears, since } = position;
   const verdict = verdictOf(higherThanPct);
   const sentence = cents >= high.cents ? 'highest' : cents <= low.cents ? 'lowest' : 'between';
   return (
-    <View testID="five-years" accessible className="min-h-8 flex-row items-center gap-2 pl-1">
+    <View
+      testID="five-years"
+      accessible
+      className="min-h-8 flex-row flex-wrap items-center gap-x-2 gap-y-1 pl-1"
+    >
       <View>
         <Chip label={t(`position.verdict.${verdict}`)} tone={verdictTones[verdict]} />
       </View>
-      <Text variant="caption" color="body" className="flex-1">
+      <Text variant="caption" color="body" className="flex-1" style={{ minWidth }}>
         {t(`position.${sentence}`, {
           price: format.pricePerTonne(toEuros(cents)),
           // Rounding must not claim the top or the bottom.
@@ -58,7 +64,7 @@ export function FiveYearVerdict({ selection }: { selection: Selection }) {
   );
 }
 
-function End({ point, label, right }: { point: PricePoint; label: string; right?: boolean }) {
+function RangeEnd({ point, label, right }: { point: PricePoint; label: string; right?: boolean }) {
   const format = useFormat();
   const align = right ? 'text-right' : '';
   return (
@@ -77,7 +83,7 @@ function End({ point, label, right }: { point: PricePoint; label: string; right?
 export function FiveYearRange({ selection }: { selection: Selection }) {
   const { t } = useTranslation('market');
   const format = useFormat();
-  const position = usePosition(selection);
+  const position = useRangePosition(selection);
   if (!position) return null;
 
   const { cents, low, high, fiveYears, since } = position;
@@ -87,17 +93,24 @@ export function FiveYearRange({ selection }: { selection: Selection }) {
       <Text variant="heading">
         {fiveYears ? t('position.range') : t('position.rangeSince', { day: format.day(since) })}
       </Text>
+      <View aria-hidden className="-mb-1 flex-row">
+        <View style={{ flexGrow: along }} />
+        <Text variant="label" color="teal" tabular>
+          {format.price(toEuros(cents))}
+        </Text>
+        <View style={{ flexGrow: 1 - along }} />
+      </View>
       <View aria-hidden className="h-1.5 rounded-full bg-line px-2">
         <View>
           <View
-            className="absolute -top-[5px] -ml-2 h-4 w-4 rounded-full border-2 border-page bg-button"
+            className="absolute -top-[5px] -ml-2 h-4 w-4 rounded-full border-2 border-page bg-teal"
             style={{ left: `${along * 100}%` }}
           />
         </View>
       </View>
       <View className="flex-row justify-between gap-2">
-        <End point={low} label={t('low')} />
-        <End point={high} label={t('high')} right />
+        <RangeEnd point={low} label={t('low')} />
+        <RangeEnd point={high} label={t('high')} right />
       </View>
     </Card>
   );

@@ -5,9 +5,9 @@ import type { Sale } from '@cropprice/core/sales/schemas';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sessionSpan, spanOf, within } from './periods';
-import { marketColors, type Selection } from './selection';
+import { marketColors, type Selection } from '../selection';
 import type { PriceHistory } from './usePriceHistory';
-import { useLineName } from './useSeriesName';
+import { useLineName } from '../useSeriesName';
 import { useFormat } from '@/i18n/format';
 import type { ChartContent, Level, Line, Point } from '@/ui/chart/model';
 

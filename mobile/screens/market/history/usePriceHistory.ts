@@ -3,8 +3,8 @@ import { type ChartRange, chartRanges } from '@cropprice/core/market/ranges';
 import type { PricePoint } from '@cropprice/core/market/series';
 import { useMemo } from 'react';
 import { dailyRanges, type Period, periodOf, priceOn, usefulRange, within } from './periods';
-import { useHistory } from './queries';
-import { dailyPrices, hasExpired, lastSession, type Selection, type Series } from './selection';
+import { useHistory } from '../queries';
+import { dailyPrices, hasExpired, lastSession, type Selection, type Series } from '../selection';
 
 export interface ShownSeries {
   series: Series;

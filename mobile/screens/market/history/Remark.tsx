@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Selection } from './selection';
+import type { Selection } from '../selection';
 import { Text } from '@/ui/Text';
 
 export function Remark({ children }: PropsWithChildren) {

@@ -1,8 +1,8 @@
 import type { LatestPrice } from '@cropprice/core/market/schemas';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Series } from './selection';
-import { useGradeName } from './useGradeName';
+import type { Series } from '../selection';
+import { useGradeName } from '../useGradeName';
 import { usePriceAge } from './usePriceAge';
 import { Chip } from '@/ui/Chip';
 import { Text } from '@/ui/Text';

@@ -2,17 +2,21 @@ import type { MarketOverview } from '@cropprice/core/market/schemas';
 import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Change } from './Change';
+import { Change } from '../Change';
 import { MaturityPicker } from './MaturityPicker';
 import { PlacePill } from './PlacePill';
 import { PriceAge, PriceStatus } from './PriceAge';
-import { pricesOf, useMaturities } from './queries';
-import { hasExpired, marketColors, type QuotedSeries, type Selection } from './selection';
+import { pricesOf, useMaturities } from '../queries';
+import { hasExpired, marketColors, type QuotedSeries, type Selection } from '../selection';
 import { SeriesPill } from './SeriesPill';
-import { useSeriesName } from './useSeriesName';
+import { useSeriesName } from '../useSeriesName';
 import { useFormat } from '@/i18n/format';
 import { DemoChip } from '@/ui/DemoChip';
 import { Text } from '@/ui/Text';
+import { useTextWidth } from '@/ui/useTextWidth';
+
+/** With large text the two columns stack, before a price would have to break. */
+const PRICE_WIDTH = 140;
 
 type ColumnProps = PropsWithChildren<{ series: QuotedSeries; lead: boolean }>;
 
@@ -20,9 +24,10 @@ type ColumnProps = PropsWithChildren<{ series: QuotedSeries; lead: boolean }>;
 function Column({ series, lead, children }: ColumnProps) {
   const { t } = useTranslation('market');
   const format = useFormat();
+  const minWidth = useTextWidth(PRICE_WIDTH);
   const { latest } = series;
   return (
-    <View testID={`${series.market}-quote`} className="min-w-36 flex-1 gap-1">
+    <View testID={`${series.market}-quote`} className="flex-1 gap-1" style={{ minWidth }}>
       {children}
       <View className="px-1">
         <View className="min-h-[34px] justify-end">
@@ -59,7 +64,7 @@ interface Props {
 }
 
 /** The futures and the physical price side by side, the crop's own first, and how fresh that is. */
-export function Quotes({ overview, selection, onMaturity }: Props) {
+export function LatestPrices({ overview, selection, onMaturity }: Props) {
   const { t } = useTranslation('market');
   const seriesName = useSeriesName();
   const [picking, setPicking] = useState(false);
