@@ -190,7 +190,10 @@ test('offline, a quote is noted, kept across a reload and sold; both sync later'
   expect((await farmer.get(`/bids?cropId=${crop.id}`)).items).toHaveLength(1);
 });
 
-test('a quote that the server refuses stays, with the reason', async ({ server, open }) => {
+test('a quote that the server refuses stays with the reason, and can be put right', async ({
+  server,
+  open,
+}) => {
   const { farmer, crop } = await newMarket(server);
   const page = await open(server, farmer, {
     path: `/crops/${crop.id}/quotes/new`,
@@ -207,6 +210,13 @@ test('a quote that the server refuses stays, with the reason', async ({ server, 
   await page.getByTestId('crop-card').click();
   await row(page, 'Refused').click();
   await expect(page.getByRole('alert').filter({ hasText: /100.?000/ })).toBeVisible();
+
+  await button(page, 'Edit the quote').click();
+  await field(page, 'Tonnes').fill('25');
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await farmer.get(`/bids?cropId=${crop.id}`)).items)
+    .toMatchObject([{ tonnes: 25 }]);
 });
 
 test('at twice the text size, nothing spills off a small screen', async ({ demo, open }) => {
@@ -223,7 +233,7 @@ test('at twice the text size, nothing spills off a small screen', async ({ demo,
 
   expect(await spilt('bid-row')).toBe(0);
   await rows(page).filter({ hasNotText: 'Privé' }).first().click();
-  await expect(button(page, 'Faire une offre de vente')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Faire une offre')).toBeInViewport({ ratio: 1 });
   expect(await spilt('bid-price')).toBe(0);
   await button(page, 'Saisir mon coût de transport').click();
   await button(page, 'Enregistrer').scrollIntoViewIfNeeded();

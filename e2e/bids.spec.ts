@@ -105,9 +105,10 @@ test('the crop is remembered, and its other grades are one tap away', async ({ s
   const buyer = await bidder('Coop A', 205);
   await publish(buyer, 180, { cropType: 'sorghum' });
   await publish(buyer, 220, { cropType: 'sorghum', grade: 'organic' });
-  const page = await open(server, farmer, onBids);
+  const page = await open(server, farmer, { ...onBids, viewport: { width: 320, height: 640 } });
   await choice(page, 'Sorghum').click();
   await page.reload();
+  await expect(choice(page, 'Sorghum')).toBeInViewport({ ratio: 1 });
   await expect(rows(page)).toContainText('180.00');
 
   await expect(button(page, /^\d+ other bids?, for/)).toBeVisible();
@@ -140,6 +141,7 @@ test('a follow shows at once, and is rolled back with a message when it fails', 
     .poll(async () => (await farmer.get('/alerts')).items)
     .toMatchObject([{ type: 'buyerBid', buyerId: buyer.buyerId }]);
   await expect(star).toBeChecked();
+  await expect(shown(page, 'You will be alerted to the bids of Coop A')).toBeVisible();
 });
 
 test('a long list is paged with nothing skipped, repeated or wrongly followed', async ({
@@ -263,4 +265,46 @@ test('the directory puts the region first, and follows and hides buyers', async 
   await expect(shown(page, 'You have hidden no buyer.')).toBeVisible();
   await button(page, 'Back').click();
   await expectOrder(page, [far, near]);
+});
+
+test('filters and the directory reach past the first page of 105 buyers', async ({
+  ownServer,
+  open,
+}) => {
+  const { farmer, bidder, year } = await newMarket(ownServer);
+  await Promise.all(Array.from({ length: 103 }, (_, rank) => bidder(`Coop ${rank}`, 310 - rank)));
+  await bidder('Vallée du Gers', 191, { region: '32' });
+  await bidder('Zéphyr', 190, { region: '32', deliveryMonth: `${year}-10` });
+  const page = await open(ownServer, farmer, onBids);
+  await expect(shown(page, '105 bids, net of transport')).toBeVisible();
+
+  const october = check(page, new RegExp(`^Oct ${year}`));
+  await expect(october).toContainText('190.00');
+  await october.click();
+  await expectOrder(page, ['Zéphyr']);
+  await check(page, 'My region').click();
+  await button(page, 'Remove “My region”').click();
+  await expectOrder(page, ['Zéphyr']);
+  await button(page, /^Your filters hide the best bid 310.00/).click();
+
+  await button(page, 'Buyer').click();
+  await page.getByRole('dialog').getByLabel('Search').fill('vallee');
+  await choice(page, 'Vallée du Gers').click();
+  await expectOrder(page, ['Vallée du Gers']);
+  await button(page, /^Your filters hide the best bid/).click();
+
+  await button(page, 'Buyer directory').first().click();
+  const search = page.getByLabel('Name or department');
+  await search.fill('gers');
+  await expectOrder(page, ['Vallée du Gers', 'Zéphyr'], 'buyer-row');
+  await check(page, 'Follow Zéphyr').click();
+  await search.fill('nobody');
+  await expect(shown(page, 'Nothing matches this search')).toBeVisible();
+  await search.fill('');
+  await page.getByRole('tab', { name: 'Followed' }).click();
+  await expectOrder(page, ['Zéphyr'], 'buyer-row');
+
+  await button(page, 'Back').click();
+  await check(page, 'Followed').click();
+  await expectOrder(page, ['Zéphyr']);
 });

@@ -48,6 +48,7 @@ test('bids are ranked by net price, with their sum, in French', async () => {
   await openBids('fr');
   await expectOrder('Négoce B', 'Coop A');
   expect(screen.getByText('215,00 − 8,00')).toBeOnTheScreen();
+  expect(screen.getByText('Départ ferme')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Meilleur prix' })).toHaveTextContent(/Négoce B/);
 });
 
@@ -59,6 +60,7 @@ test('a filter that empties the list is named, and one that hides the best bid s
   fireEvent.press(await screen.findByText(`Remove “Dec ${year}”`));
   await expectOrder('Coop A');
   expect(screen.getByText('Your filters hide the best bid')).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: `Dec ${year}` })).toHaveTextContent(/—$/);
 });
 
 test('a transport cost of 3 puts the dearer bid first', async () => {
@@ -86,6 +88,9 @@ test('offline, a quote is ranked among the bids, and a buyer’s bid takes no of
 
   await expectOrder('Négoce B', 'Martin', 'Coop A');
   expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
-  fireEvent.press(screen.getByText('Coop A'));
+  fireEvent.press(screen.getByText('Martin'));
+  expect(await screen.findByText('45 € less on the 30 t quoted')).toBeOnTheScreen();
+  fireEvent.press(screen.getByLabelText('Back'));
+  fireEvent.press(await screen.findByText('Coop A'));
   expect(await screen.findByRole('button', { name: 'Needs a connection' })).toBeDisabled();
 });

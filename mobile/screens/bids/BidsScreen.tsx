@@ -9,7 +9,8 @@ import { useFarmerNavigation } from '@/app/navigation';
 import { useCropName } from '@/i18n/useCropName';
 import { useRemembered } from '@/store/useRemembered';
 import { Button } from '@/ui/Button';
-import { ChoiceChip, Strip } from '@/ui/ChoiceChip';
+import { ChoiceChip } from '@/ui/ChoiceChip';
+import { ChoiceStrip } from '@/ui/ChoiceStrip';
 import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
 import { IconButton } from '@/ui/IconButton';
@@ -18,7 +19,7 @@ import { QueryView } from '@/ui/QueryView';
 import { Screen, ScrollBody } from '@/ui/Screen';
 
 function CropBids({ crops }: { crops: Crop[] }) {
-  const { t } = useTranslation('bids');
+  const { t } = useTranslation(['bids', 'common']);
   const navigation = useFarmerNavigation();
   const cropName = useCropName();
   const [pickedId, pick] = useRemembered('bids.crop', '');
@@ -41,7 +42,7 @@ function CropBids({ crops }: { crops: Crop[] }) {
   }
   return (
     <>
-      <Strip>
+      <ChoiceStrip role="radiogroup" aria-label={t('common:field.crop')} chosenKey={picked.id}>
         {ordered.map((crop) => (
           <ChoiceChip
             key={crop.id}
@@ -51,7 +52,7 @@ function CropBids({ crops }: { crops: Crop[] }) {
             onPress={() => pick(crop.id)}
           />
         ))}
-      </Strip>
+      </ChoiceStrip>
       <BidList key={picked.id} scope={picked} />
     </>
   );

@@ -17,14 +17,21 @@ interface Props {
   name: string;
   verified: boolean;
   variant?: 'label' | 'heading';
+  /** On the buyer's own page, where the name is not cut short. */
+  inFull?: boolean;
   className?: string;
 }
 
 /** The mark is a view of its own, so that no name can imitate it or push it out of sight. */
-export function BuyerName({ name, verified, variant = 'label', className = '' }: Props) {
+export function BuyerName({ name, verified, variant = 'label', inFull, className = '' }: Props) {
   return (
     <View className={`shrink flex-row items-center gap-1.5 ${className}`}>
-      <Text variant={variant} color="body" numberOfLines={2} className="shrink">
+      <Text
+        variant={variant}
+        color="body"
+        numberOfLines={inFull ? undefined : 2}
+        className="shrink"
+      >
         {name}
       </Text>
       {verified && <VerifiedMark />}

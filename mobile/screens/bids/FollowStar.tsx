@@ -28,12 +28,14 @@ interface Props {
 
 export function FollowStar({ buyerId, name, followed, className = '' }: Props) {
   const { t } = useTranslation('bids');
+  // A star does not say by itself that it sets an alert.
+  const confirmation = followed ? undefined : t('buyer.followed', { name });
   return (
     <Touchable
       role="checkbox"
       aria-checked={followed}
       aria-label={t('buyer.follow', { name })}
-      onPress={() => markBuyer({ buyerId, mark: 'followed', on: !followed })}
+      onPress={() => markBuyer({ buyerId, mark: 'followed', on: !followed }, confirmation)}
       className={`h-12 w-12 items-center justify-center ${className}`}
     >
       {followed ? filled : outlined}

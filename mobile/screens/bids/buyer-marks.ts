@@ -5,7 +5,7 @@ import { MutationObserver, useMutationState } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { api } from '@/services/api';
 import { queryClient, refresh } from '@/services/query-client';
-import { showError } from '@/ui/Toast';
+import { showError, showToast } from '@/ui/Toast';
 
 const paths = { followed: '/follows', hidden: '/hidden-buyers' };
 const mutationKey = ['buyer-mark'];
@@ -22,13 +22,14 @@ async function sendMark({ buyerId, mark, on }: MarkChange): Promise<void> {
   await refresh('bids', 'buyers');
 }
 
-export function markBuyer(change: MarkChange): void {
+/** `confirmation` is shown once the server has the change. */
+export function markBuyer(change: MarkChange, confirmation?: string): void {
   // Quick taps on one buyer reach the server in their order.
   const scope = { id: change.buyerId };
   const observer = new MutationObserver(queryClient, { mutationKey, mutationFn: sendMark, scope });
   observer
     .mutate(change)
-    .catch(showError)
+    .then(() => confirmation && showToast(confirmation), showError)
     .finally(() => observer.reset());
 }
 

@@ -61,7 +61,7 @@ export function useRanking(scope: ListScope) {
     return bestBid(ofThisList ? arrange({ loaded: [below], moreToLoad: false }) : bids);
   }, [known, buried, serverBests, scope.id, campaign, grade, arrange, bids]);
 
-  return { query, bids, best, quotes, arrange, marks, now };
+  return { query, bids, best, quotes, arrange, now };
 }
 
 /** The crop's best bid, own quotes included. Null when there is none, or none is known yet. */

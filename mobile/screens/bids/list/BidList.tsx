@@ -51,10 +51,10 @@ function ListEnd({ list, cropId }: { list: BidListState; cropId?: string }) {
 interface Props {
   scope: ListScope;
   /** Another campaign or grade than the crop's: it takes no quote and has no best bid. */
-  aside?: boolean;
+  otherKind?: boolean;
 }
 
-export function BidList({ scope, aside }: Props) {
+export function BidList({ scope, otherKind }: Props) {
   const { t } = useTranslation('bids');
   const format = useFormat();
   const navigation = useFarmerNavigation();
@@ -67,7 +67,7 @@ export function BidList({ scope, aside }: Props) {
   const onEndReached = usePaging(list.paged, rows.length);
   const { control } = useRefresh(() => refresh('bids', 'sync'));
   const listRef = useRef<FlashListRef<ListedBid>>(null);
-  const cropId = aside ? undefined : scope.id;
+  const cropId = otherKind ? undefined : scope.id;
 
   const { filters } = list;
   useEffect(() => {
@@ -75,7 +75,7 @@ export function BidList({ scope, aside }: Props) {
   }, [restsAtTop, scope, filters]);
 
   const { now, known } = list;
-  const bestId = aside ? undefined : list.best?.id;
+  const bestId = otherKind ? undefined : list.best?.id;
   const bestShownId = useMemo(() => known && bestBid(list.rows)?.id, [known, list.rows]);
   const write = useMemo(() => rowWriter(t, format, now), [t, format, now]);
   const open = useCallback(
@@ -107,7 +107,6 @@ export function BidList({ scope, aside }: Props) {
             testID="bid-list"
             data={rows}
             keyExtractor={idOf}
-
             getItemType={kindOf}
             renderItem={renderItem}
             ListHeaderComponent={<ListTop list={list} held={held} cropId={cropId} />}
@@ -116,7 +115,6 @@ export function BidList({ scope, aside }: Props) {
             maintainVisibleContentPosition={unanchored}
             refreshControl={control}
             onScroll={onScroll}
-
             onEndReached={onEndReached}
             onEndReachedThreshold={3}
           />

@@ -9,6 +9,7 @@ import type { RowWriter } from './row-texts';
 import { PrivateMark, QuoteFlag, RowFlag } from './RowFlag';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { useTextWidth } from '@/ui/useTextWidth';
 
 interface Props {
   bid: ListedBid;
@@ -34,6 +35,7 @@ const Fact = memo(function Fact(props: ComponentProps<typeof Text>) {
 /** Flags sit on the card's edge, so that gaining or losing one moves no row. */
 export const BidRow = memo(function BidRow({ bid, rank, write, onOpen }: Props) {
   const texts = write(bid);
+  const factsWidth = useTextWidth(96);
   const own = bid.ownerFarmerId !== null;
   const gone = bid.status !== 'open';
   const flag = gone ? 'gone' : bid.checkPrice ? 'checkPrice' : rank;
@@ -67,7 +69,7 @@ export const BidRow = memo(function BidRow({ bid, rank, write, onOpen }: Props) 
               {texts.sum}
             </Text>
           </View>
-          <View className="min-w-24 flex-1">
+          <View className="flex-1" style={{ minWidth: factsWidth }}>
             <Fact variant="tag" color="body">
               {texts.month}
             </Fact>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { BidListState } from './useBidList';
 import { useFormat } from '@/i18n/format';
 import { useProfile } from '@/store/store';
+import { DemoChip } from '@/ui/DemoChip';
 import { PickerSheet } from '@/ui/PickerSheet';
 import { Text } from '@/ui/Text';
 
@@ -34,6 +35,7 @@ export function BuyerPicker({ list, onClose }: { list: BidListState; onClose: ()
   return (
     <PickerSheet
       title={t('filter.buyer')}
+      header={<DemoChip />}
       options={[{ value: '', label: t('filter.anyBuyer') }, ...options]}
       value={list.filters.buyerId ?? ''}
       onPick={(buyerId) => list.setFilters({ buyerId: buyerId || undefined })}

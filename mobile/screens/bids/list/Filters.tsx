@@ -2,10 +2,12 @@ import { monthSummaries } from '@cropprice/core/bids/filters';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BuyerPicker } from './BuyerPicker';
+import { shortName } from './short-name';
 import type { BidListState } from './useBidList';
 import { useFormat } from '@/i18n/format';
 import { useProfile } from '@/store/store';
 import { ChoiceChip, Strip } from '@/ui/ChoiceChip';
+import { ChoiceStrip } from '@/ui/ChoiceStrip';
 
 /** Each month with its best net, so that the farmer sees what waiting pays. */
 export function MonthChips({ list: { groups, filters, setFilters } }: { list: BidListState }) {
@@ -17,12 +19,13 @@ export function MonthChips({ list: { groups, filters, setFilters } }: { list: Bi
     const months = monthSummaries(groups, filters, department);
     return new Map(months.map((month) => [month.deliveryMonth, month.bestNetPriceEurT]));
   }, [groups, filters, department]);
-  // A month that was picked keeps its chip when its last bid goes.
-  const months = [...new Set([...nets.keys(), ...(picked ? [picked] : [])])].sort();
-  if (months.length === 0) return null;
+  // No filter takes a chip away, which would move the others under the finger. Nor does the picked
+  // month lose its own with its last bid.
+  const listed = groups.map(({ deliveryMonth }) => deliveryMonth);
+  const months = [...new Set(picked ? [...listed, picked] : listed)].sort();
 
   return (
-    <Strip>
+    <ChoiceStrip chosenKey={picked}>
       {months.map((month) => (
         <ChoiceChip
           key={month}
@@ -34,15 +37,9 @@ export function MonthChips({ list: { groups, filters, setFilters } }: { list: Bi
           onPress={() => setFilters({ deliveryMonth: month === picked ? undefined : month })}
         />
       ))}
-    </Strip>
+    </ChoiceStrip>
   );
 }
-
-const LONGEST_CHIP_NAME = 18;
-const shorten = (name: string) =>
-  [...name].length > LONGEST_CHIP_NAME
-    ? `${[...name].slice(0, LONGEST_CHIP_NAME).join('')}…`
-    : name;
 
 export function BuyerChips({ list }: { list: BidListState }) {
   const { t } = useTranslation('bids');
@@ -62,7 +59,7 @@ export function BuyerChips({ list }: { list: BidListState }) {
       <Strip>
         <ChoiceChip
           role="button"
-          label={filters.buyerId ? shorten(list.buyerName) : t('filter.buyer')}
+          label={filters.buyerId ? shortName(list.buyerName) : t('filter.buyer')}
           selected={Boolean(filters.buyerId)}
           onPress={() => setPicking(true)}
         />

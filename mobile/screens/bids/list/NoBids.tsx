@@ -1,5 +1,6 @@
 import { blockingFilters, type FilterName } from '@cropprice/core/bids/filters';
 import { useTranslation } from 'react-i18next';
+import { shortName } from './short-name';
 import type { BidListState } from './useBidList';
 import { useFarmerNavigation } from '@/app/navigation';
 import { useFormat } from '@/i18n/format';
@@ -16,7 +17,7 @@ export function NoBids({ list, cropId }: { list: BidListState; cropId?: string }
   const blocking = blockingFilters(list.groups, filters, useProfile().region);
 
   function nameOf(filter: FilterName): string {
-    if (filter === 'buyerId') return list.buyerName;
+    if (filter === 'buyerId') return shortName(list.buyerName);
     if (filter === 'deliveryMonth') return format.month(filters.deliveryMonth ?? '');
     return t(`filter.${filter}`);
   }

@@ -7,7 +7,8 @@ import { BidList } from './BidList';
 import { useKindName } from './useKindName';
 import { useFarmerNavigation } from '@/app/navigation';
 import { useCropName } from '@/i18n/useCropName';
-import { ChoiceChip, Strip } from '@/ui/ChoiceChip';
+import { ChoiceChip } from '@/ui/ChoiceChip';
+import { ChoiceStrip } from '@/ui/ChoiceStrip';
 import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
 import { QueryView } from '@/ui/QueryView';
@@ -32,7 +33,7 @@ function OtherBids({ crop, campaign, grade }: OtherBidsParams & { crop: Crop }) 
   return (
     <Screen>
       <Header title={cropName({ cropType: crop.cropType })} subtitle={t('others.title')} />
-      <Strip>
+      <ChoiceStrip chosenKey={picked && kindName(picked)}>
         {others.map((other) => (
           <ChoiceChip
             key={kindName(other)}
@@ -41,11 +42,11 @@ function OtherBids({ crop, campaign, grade }: OtherBidsParams & { crop: Crop }) 
             onPress={() => navigation.setParams({ campaign: other.campaign, grade: other.grade })}
           />
         ))}
-      </Strip>
+      </ChoiceStrip>
       <QueryView query={summary}>
         {() =>
           picked ? (
-            <BidList key={kindName(picked)} scope={{ ...crop, ...picked }} aside />
+            <BidList key={kindName(picked)} scope={{ ...crop, ...picked }} otherKind />
           ) : (
             <EmptyState picture="bids" message={t('others.none')} />
           )

@@ -5,6 +5,13 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { TFunction } from 'i18next';
 import type { Format } from '@/i18n/format';
 
+/** The buyer fetches the grain and deducts nothing for it. */
+export const isCollectedFree = (bid: ListedBid): boolean =>
+  bid.ownerFarmerId === null &&
+  bid.terms === 'depart' &&
+  !bid.ownTransport &&
+  !bid.transportDeductionEurT;
+
 /** Words a list's rows at one moment. Thousands of bids share a few months and times. */
 export function rowWriter(t: TFunction<'bids'>, format: Format, now: Date) {
   const monthText = weakMapMemoize(format.month);
@@ -14,7 +21,8 @@ export function rowWriter(t: TFunction<'bids'>, format: Format, now: Date) {
 
   function sumText(bid: ListedBid) {
     if (transportNotSet(bid)) return t('row.transportNotSet');
-    if (bid.transportDeductionEurT === null) return t('row.collected');
+    if (isCollectedFree(bid)) return t('row.collected');
+    if (!bid.transportDeductionEurT && !bid.ownTransport) return t('row.noDeduction');
     const figures = `${format.price(bid.priceEurT)} − ${format.price(bid.transportDeductionEurT)}`;
     return bid.ownTransport ? t('row.ownTransport', { figures }) : figures;
   }

@@ -1,4 +1,4 @@
-import { type BidGroup, bidGroups, filterNames } from '@cropprice/core/bids/filters';
+import { type BidGroup, bidGroups } from '@cropprice/core/bids/filters';
 import type { BidFilters, ListedBid } from '@cropprice/core/bids/schemas';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
@@ -31,7 +31,6 @@ export function useBidList(scope: ListScope) {
   const name = `bids.filters/${scope.cropType}/${scope.campaign}/${scope.grade}`;
   const [choice, choose] = useRemembered(name, NO_CHOICE);
   const { filters } = choice;
-  const filtering = filterNames.some((filter) => filters[filter]);
   const online = useIsOnline();
   const [live, focused] = [useIsLive(), useIsFocused()];
   const refetchInterval = focused && !live && POLL_EVERY_MS;
@@ -63,7 +62,7 @@ export function useBidList(scope: ListScope) {
   }, [summed, summary, quotes, bids]);
 
   return {
-    ...{ rows, best, groups, buyers, now, paged, partial, filters, filtering },
+    ...{ rows, best, groups, buyers, now, paged, partial, filters },
     /** False until the buyers' bids have been read once, when only quotes can be shown. */
     known: loaded !== undefined,
     pricesAt: (paged.data ? paged : whole).dataUpdatedAt,

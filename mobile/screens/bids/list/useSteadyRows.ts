@@ -3,12 +3,8 @@
 import { compareBids } from '@cropprice/core/bids/order';
 import type { ListedBid } from '@cropprice/core/bids/schemas';
 import { useIsFocused } from '@react-navigation/native';
-import { useState, useSyncExternalStore } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-
-const SETTLE_MS = 700;
-/** Scrolled past this, the first row is out of sight. */
-const AWAY_FROM_TOP = 240;
+import { useState } from 'react';
+import { useListPosition } from './useListPosition';
 
 /** A row that has left the list keeps its place, closed. Only the end can grow, as paging does. */
 function inPlace(shown: ListedBid[], fresh: ListedBid[], end: ListedBid | undefined): ListedBid[] {
@@ -21,43 +17,9 @@ function inPlace(shown: ListedBid[], fresh: ListedBid[], end: ListedBid | undefi
   return [...kept, ...[...unplaced.values()].filter((bid) => !end || compareBids(bid, end) > 0)];
 }
 
-/** Where the list stands. It tells React only of a change, and not of every scroll event. */
-function watchPosition() {
-  const position = { fingerDown: false, moving: false, away: false };
-  let settling: ReturnType<typeof setTimeout> | undefined;
-  let notify = () => {};
-
-  function update(changes: Partial<typeof position>) {
-    Object.assign(position, changes);
-    clearTimeout(settling);
-    if (position.moving && !position.fingerDown) {
-      settling = setTimeout(() => update({ moving: false }), SETTLE_MS);
-    }
-    notify();
-  }
-  const touch = (fingerDown: boolean) => () => update({ fingerDown, moving: true });
-
-  return {
-    read: () => (position.away ? 'away' : position.moving ? 'moving' : 'resting'),
-    subscribe: (listener: () => void) => {
-      notify = listener;
-      return () => clearTimeout(settling);
-    },
-    release: () => update({ fingerDown: false, moving: false, away: false }),
-    handlers: {
-      onTouchStart: touch(true),
-      onTouchEnd: touch(false),
-      onTouchCancel: touch(false),
-      onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-        update({ moving: true, away: nativeEvent.contentOffset.y > AWAY_FROM_TOP }),
-    },
-  };
-}
-
 /** A new `question`, such as other filters, is answered at once. */
 export function useSteadyRows(fresh: ListedBid[], question: unknown) {
-  const [{ subscribe, read, release, handlers }] = useState(watchPosition);
-  const position = useSyncExternalStore(subscribe, read);
+  const { position, release, handlers } = useListPosition();
   const restsAtTop = position === 'resting';
   // What the farmer changes on another screen is in its place on coming back.
   const held = useIsFocused() && !restsAtTop;

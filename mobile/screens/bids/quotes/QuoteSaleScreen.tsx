@@ -9,6 +9,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { usePosition } from '../../sales/queries';
 import { type QuoteParams, WithQuote } from './WithQuote';
 import { useFarmerNavigation } from '@/app/navigation';
@@ -68,7 +69,6 @@ function QuoteSale({ crop, quote }: { crop: Crop; quote: NegotiatedQuote }) {
       }
       onSaved={showSale}
     >
-      <DemoChip />
       <NumberField
         control={control}
         name="tonnes"
@@ -84,7 +84,12 @@ function QuoteSale({ crop, quote }: { crop: Crop; quote: NegotiatedQuote }) {
       )}
       <DateField control={control} name="date" label={t('sale.date')} />
       <Card>
-        <FigureRow label={t('field.buyer')} value={buyerName} />
+        <View className="mb-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text variant="heading" className="shrink">
+            {buyerName}
+          </Text>
+          <DemoChip />
+        </View>
         <FigureRow label={t('field.price')} value={format.pricePerTonne(priceEurT)} />
         <FigureRow label={t('sale.total')} value={format.euros(totals?.totalEur)} />
         {quote.transportDeductionEurT > 0 && (

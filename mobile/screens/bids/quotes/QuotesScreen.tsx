@@ -13,6 +13,7 @@ import { useFormat } from '@/i18n/format';
 import { useCropName, useHarvestName } from '@/i18n/useCropName';
 import { useProfile } from '@/store/store';
 import { useRecords } from '@/store/sync/records';
+import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
 import { DemoChip } from '@/ui/DemoChip';
@@ -23,6 +24,7 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { LIST_END_SPACE } from '@/ui/theme';
 import { useNow } from '@/ui/useNow';
+import { useTextWidth } from '@/ui/useTextWidth';
 
 const tones = { open: 'teal', closed: 'green', expired: 'neutral' } as const;
 
@@ -32,7 +34,6 @@ function QuoteRow({ quote, cropId, now }: { quote: LocalQuote; cropId: string; n
   const format = useFormat();
   const harvestName = useHarvestName();
   const { status, netPriceEurT } = quoteAsBid(quote, useProfile().id, now);
-  const kind = harvestName(quote);
   return (
     <Card
       testID="quote-row"
@@ -40,7 +41,12 @@ function QuoteRow({ quote, cropId, now }: { quote: LocalQuote; cropId: string; n
       onPress={() => navigation.navigate('Sell', { cropId, bidId: quote.id })}
     >
       <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text variant="heading" numberOfLines={2} className="min-w-32 flex-1">
+        <Text
+          variant="heading"
+          numberOfLines={2}
+          className="flex-1"
+          style={{ minWidth: useTextWidth(128) }}
+        >
           {quote.buyerName}
         </Text>
         <Text variant="heading" tabular>
@@ -48,12 +54,17 @@ function QuoteRow({ quote, cropId, now }: { quote: LocalQuote; cropId: string; n
         </Text>
       </View>
       <Text variant="small" color="muted">
-        {[format.day(quote.date), format.tonnes(quote.tonnes), kind].join(' · ')}
+        {[harvestName(quote), format.month(quote.deliveryMonth), format.tonnes(quote.tonnes)].join(
+          ' · ',
+        )}
       </Text>
-      <View className="mt-1 flex-row flex-wrap gap-1.5">
+      <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Chip tone={tones[status]} label={t(`quotes.status.${status}`)} />
-        <SyncMark record={quote} />
+        <Text variant="caption" color="muted">
+          {t('row.quotedOn', { day: format.shortDay(quote.date) })}
+        </Text>
       </View>
+      <SyncMark record={quote} />
     </Card>
   );
 }
@@ -66,6 +77,7 @@ function Quotes({ crop: { id: cropId, cropType } }: { crop: Crop }) {
   const quotes = useRecords('negotiatedQuotes')
     .filter((quote) => quote.cropType === cropType)
     .sort(latestFirst(({ date, createdAt }) => date + createdAt));
+  const add = () => navigation.navigate('NewQuote', { cropId });
 
   return (
     <Screen>
@@ -86,14 +98,13 @@ function Quotes({ crop: { id: cropId, cropType } }: { crop: Crop }) {
         }
         ListEmptyComponent={
           <NoRecords>
-            <EmptyState picture="notes" message={t('quotes.empty')} />
+            <EmptyState picture="notes" message={t('quotes.empty')}>
+              <Button icon="phone" label={t('quote.add')} onPress={add} />
+            </EmptyState>
           </NoRecords>
         }
       />
-      <AddButton
-        label={t('quote.add')}
-        onPress={() => navigation.navigate('NewQuote', { cropId })}
-      />
+      {quotes.length > 0 && <AddButton label={t('quote.add')} onPress={add} />}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Change } from '../../market/Change';
 import { BuyerName } from '../BuyerName';
 import { FollowStar } from '../FollowStar';
+import { isCollectedFree } from '../list/row-texts';
 import { TransportSheet } from './TransportSheet';
 import { MISSING, useFormat } from '@/i18n/format';
 import { Button } from '@/ui/Button';
@@ -15,7 +16,7 @@ import { DemoChip } from '@/ui/DemoChip';
 import { FigureRow } from '@/ui/Figure';
 import { Text } from '@/ui/Text';
 
-function Sum({ bid }: { bid: ListedBid }) {
+function PriceSum({ bid }: { bid: ListedBid }) {
   const { t } = useTranslation('bids');
   const format = useFormat();
   const deduction = bid.transportDeductionEurT;
@@ -23,7 +24,7 @@ function Sum({ bid }: { bid: ListedBid }) {
   function transportNote() {
     if (transportNotSet(bid)) return t('transport.notSet');
     if (bid.ownerFarmerId !== null) return undefined;
-    if (deduction === null) return t('row.collected');
+    if (isCollectedFree(bid)) return t('row.collected');
     if (!bid.ownTransport) return t('transport.buyers');
     if (bid.publishedDeductionEurT === null) return t('transport.own');
     return t('transport.ownInstead', { amount: format.price(bid.publishedDeductionEurT) });
@@ -61,8 +62,8 @@ export function BidPrice({ bid, unsent }: { bid: ListedBid; unsent?: boolean }) 
 
   return (
     <Card testID="bid-price">
-      <View className="flex-row items-center justify-between">
-        <BuyerName name={bid.buyerName} verified={bid.buyerVerified} variant="heading" />
+      <View className="flex-row items-start justify-between">
+        <BuyerName name={bid.buyerName} verified={bid.buyerVerified} variant="heading" inFull />
         {buyerId !== null && (
           <FollowStar
             buyerId={buyerId}
@@ -72,23 +73,27 @@ export function BidPrice({ bid, unsent }: { bid: ListedBid; unsent?: boolean }) 
           />
         )}
       </View>
-      <View className="mt-1 flex-row flex-wrap items-center gap-x-2">
+      <View className="mt-1 flex-row flex-wrap items-baseline gap-x-1.5">
         <Text variant="hero" color={bid.status === 'open' ? 'ink' : 'muted'} tabular>
           {format.price(bid.netPriceEurT)}
-          <Text color="muted">{` ${t('sell.netUnit')}`}</Text>
         </Text>
-        <Change eurT={priceMoveEurT(bid) || null} />
+        <Text color="muted">{t('sell.netUnit')}</Text>
+        <View className="self-center">
+          <Change eurT={priceMoveEurT(bid) || null} />
+        </View>
       </View>
       <View className="mt-0.5 flex-row flex-wrap items-center gap-1.5">
         <Text variant="small" color="body" className="shrink grow">
           {[format.month(bid.deliveryMonth), bid.site].filter(Boolean).join(' · ')}
         </Text>
-        {own && <Chip tone="blue" icon="lock" label={t('quote.private')} />}
-        {unsent && <Chip tone="amber" icon="clock" label={t('flag.unsent')} />}
-        <DemoChip />
+        <View className="max-w-full flex-row flex-wrap gap-1.5">
+          {own && <Chip tone="blue" icon="lock" label={t('quote.private')} />}
+          {unsent && <Chip tone="amber" icon="clock" label={t('flag.unsent')} />}
+          <DemoChip />
+        </View>
       </View>
-      <Sum bid={bid} />
-      {buyerId !== null && (
+      <PriceSum bid={bid} />
+      {buyerId !== null && bid.status === 'open' && (
         <Button
           look={transportNotSet(bid) ? 'secondary' : 'link'}
           icon="truck"

@@ -14,11 +14,12 @@ export function BidTerms({ bid }: { bid: ListedBid }) {
 
   const rows = {
     delivery: bid.ownerFarmerId === null && t(`terms.${bid.terms}`),
-
     tonnes: bid.tonnes && format.tonnes(bid.tonnes),
     date: bid.date && format.day(bid.date),
     pricedAt: !bid.date && format.moment(bid.pricedAt),
-    validUntil: format.day(lastDay) + (wholeDay ? '' : `, ${format.time(bid.expiresAt)}`),
+    validUntil:
+      bid.status !== 'closed' &&
+      format.day(lastDay) + (wholeDay ? '' : `, ${format.time(bid.expiresAt)}`),
   };
   return (
     <View className="px-1">

@@ -74,8 +74,9 @@ function Warning({ bid, quote, crop }: Opened) {
 
 function Sell(props: Opened) {
   const { t } = useTranslation('bids');
+  const navigation = useFarmerNavigation();
   const harvestName = useHarvestName();
-  const { bid, quote, query, now, pricesAt } = props;
+  const { bid, quote, detailQuery, now, pricesAt } = props;
   // A bid for another harvest or grade is sold from the farm's crop of that kind, if it has one.
   const crops = [props.crop, ...(useCrops().data ?? [])];
   const crop = crops.find((each) => isSameKind(each, bid)) ?? props.crop;
@@ -90,11 +91,19 @@ function Sell(props: Opened) {
       <OfflineBanner pricesAt={pricesAt} />
       <ScrollBody>
         <RefusalBanner record={quote} />
+        {quote?.refusal && quote.status === 'open' && (
+          <Button
+            look="secondary"
+            icon="edit-2"
+            label={t('quote.edit')}
+            onPress={() => navigation.navigate('EditQuote', { cropId: crop.id, quoteId: quote.id })}
+          />
+        )}
         <Warning {...props} crop={crop} />
         <BidPrice bid={bid} unsent={quote?.unsent && !quote.refusal} />
         {bid.status === 'open' && <BidComparison bid={bid} crop={crop} now={now} />}
         <BidTerms bid={bid} />
-        {!quote && <BidHistory query={query} bid={bid} />}
+        {!quote && <BidHistory query={detailQuery} bid={bid} />}
       </ScrollBody>
       <View className="border-t border-line px-4 py-3">
         <MainButton {...props} crop={crop} />
@@ -106,12 +115,11 @@ function Sell(props: Opened) {
 export function SellScreen({ cropId, bidId }: { cropId: string; bidId: string }) {
   const { t } = useTranslation('bids');
   const opened = useBid(bidId);
-  const { error, isFetching, refetch } = opened.query;
   const gone = <EmptyState picture="lapsed" message={t('sell.gone')} />;
   return (
     <WithCrop cropId={cropId}>
       {(crop) => (
-        <LoadedScreen query={{ data: opened.bid, error, isFetching, refetch }} missing={gone}>
+        <LoadedScreen query={opened.bidQuery} missing={gone}>
           {(bid) => bid && <Sell {...opened} bid={bid} crop={crop} />}
         </LoadedScreen>
       )}

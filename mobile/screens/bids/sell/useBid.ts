@@ -11,7 +11,7 @@ import { useNow } from '@/ui/useNow';
 
 /**
  * A quote from the device, or a buyer's bid. That opens at once, and offline, from the list that
- * showed it. `bid` is null when there is no such bid, and undefined while that is not known.
+ * showed it. `bidQuery.data` is null when there is no such bid, and undefined until that is known.
  */
 export function useBid(bidId: string) {
   const farmerId = useProfile().id;
@@ -34,5 +34,7 @@ export function useBid(bidId: string) {
     return { ...withPendingFollow(priced, marks), status: bidStatusAt(read, now) };
   }
 
-  return { bid: current(), quote, query, now, pricesAt };
+  const { error, isFetching, refetch } = query;
+  const bidQuery = { data: current(), error, isFetching, refetch };
+  return { bidQuery, detailQuery: query, quote, now, pricesAt };
 }
