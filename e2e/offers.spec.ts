@@ -1,5 +1,6 @@
 import { button, expect, expectAccessible, field, shown, test } from './fixtures';
 import { newDeal, send, heading } from './steps/offers';
+import { addSale, openTab } from './steps/sales';
 
 test('a rejection needs a reason, which the farmer finds among past offers', async ({
   server,
@@ -38,6 +39,18 @@ test('a price that moves during the confirmation is confirmed anew', async ({ se
   await expect(heading(page, 'Expired')).toBeVisible();
 });
 
+test('the form opens on the listed bid, without waiting for the server', async ({
+  server,
+  open,
+}) => {
+  const { farmer } = await newDeal(server);
+  const page = await open(server, farmer, { path: '/bids', serviceWorkers: 'block' });
+  await page.route(/\/api\/v1\/bids\/[\da-f-]{36}$/, () => {});
+  await shown(page, 'Coop du Perche').first().click();
+  await button(page, 'Make an offer').click();
+  await expect(field(page, 'Tonnes')).toBeVisible();
+});
+
 test('offline, an offer needs a connection', async ({ server, open }) => {
   const { farmer, form } = await newDeal(server);
   const page = await open(server, farmer, form);
@@ -47,6 +60,30 @@ test('offline, an offer needs a connection', async ({ server, open }) => {
   await page.context().setOffline(false);
   await send(page);
   await expect(heading(page, 'Pending')).toBeVisible();
+});
+
+test('a sale still queued on the phone reaches the server before the offer', async ({
+  server,
+  open,
+}) => {
+  const { farmer, crop } = await newDeal(server);
+  const path = `/crops/${crop.id}?tab=sales`;
+  const page = await open(server, farmer, { path, serviceWorkers: 'block' });
+  let letSyncThrough;
+  const heldUp = new Promise((resolve) => (letSyncThrough = resolve));
+  await page.route('**/api/v1/sync', (route) => heldUp.then(() => route.continue()));
+  await addSale(page, 'Martin', '90', '200');
+  await openTab(page, 'Bids');
+  await shown(page, 'Coop du Perche').first().click();
+  await button(page, 'Make an offer').click();
+  await field(page, 'Tonnes').fill('20');
+  await send(page);
+  await expect(button(page, 'Send offer')).toHaveAttribute('aria-busy', 'true');
+  expect((await farmer.get('/sales')).items).toEqual([]);
+
+  letSyncThrough();
+  await expect(shown(page, 'Exceeds unsold volume')).toBeVisible();
+  expect((await farmer.get('/offers')).items).toEqual([]);
 });
 
 test('a pending offer blocks deleting its crop, and can be withdrawn', async ({ server, open }) => {

@@ -17,6 +17,7 @@ test('acceptance check 8: the buyer accepts, the offer shows Accepted and a sale
   await button(farm, 'Send').click();
   await expect(heading(farm, 'Pending')).toBeVisible();
 
+  await expect(desk.getByRole('tab', { name: /^Offers.*1/ })).toBeVisible();
   await shown(desk, '30.5 t at 215.00 €/t').click();
   await expect(shown(desk, '<b>Le matin</b>')).toBeVisible();
   await expectAccessible(desk);

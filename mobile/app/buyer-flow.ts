@@ -8,6 +8,7 @@ import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen
 import { useUnreadCount } from '@/screens/notifications/useUnreadCount';
 import { InboxScreen } from '@/screens/offers/InboxScreen';
 import { buyerOfferRoutes } from '@/screens/offers/routes';
+import { usePendingOfferCount } from '@/screens/offers/usePendingOfferCount';
 import { profileRoutes } from '@/screens/profile/routes';
 import { helpRoutes } from '@/screens/support/routes';
 
@@ -21,7 +22,7 @@ function useTabItems() {
   const { t } = useTranslation();
   return {
     Desk: { label: t('tab.desk'), icon: 'tag' },
-    Inbox: { label: t('tab.inbox'), icon: 'inbox' },
+    Inbox: { label: t('tab.inbox'), icon: 'inbox', badge: usePendingOfferCount() },
     Notifications: { label: t('tab.notifications'), icon: 'bell', badge: useUnreadCount() },
   } as const;
 }

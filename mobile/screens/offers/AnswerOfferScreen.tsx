@@ -8,9 +8,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { OfferCard } from './OfferCard';
+import { OfferTerms } from './OfferTerms';
 import { type Answer, decideOffer, useOffer } from './queries';
-import { DemoChip } from '@/ui/DemoChip';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { TextField } from '@/ui/form/TextField';
 import { LoadedScreen } from '@/ui/LoadedScreen';
@@ -28,7 +27,7 @@ function AnswerForm({ offer, answer }: { offer: Offer; answer: Answer }) {
       saveLabel={t(`${answer}.confirm`)}
       needsConnection
     >
-      <OfferCard offer={offer} side="buyer" />
+      <OfferTerms offer={offer} side="buyer" />
       <TextField
         control={form.control}
         name="reason"
@@ -36,9 +35,9 @@ function AnswerForm({ offer, answer }: { offer: Offer; answer: Answer }) {
         hint={t(`${answer}.hint`)}
         optional={answer === 'accept'}
         multiline
+        minHeight={72}
         maxLength={MAX_OFFER_TEXT_LENGTH}
       />
-      <DemoChip />
     </FormScreen>
   );
 }

@@ -3,11 +3,10 @@ import type { Crop } from '@cropprice/core/farm/schemas';
 import { wholeMonth } from '@cropprice/core/offers/rules';
 import { MAX_OFFER_TEXT_LENGTH } from '@cropprice/core/offers/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useQuery } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { bidDetailQuery } from '../bids/queries';
+import { useBid } from '../bids/sell/useBid';
 import { WithCrop } from '../farm/WithCrop';
 import { AvailableVolume } from './AvailableVolume';
 import { daysOf, offerFormSchema, type OfferValues } from './offer-form';
@@ -95,7 +94,10 @@ function OfferForm({ crop, bid }: { crop: Crop; bid: ListedBid }) {
       <TextField
         control={control}
         name="message"
-        label={t('message')}
+        label={t('form.message')}
+        placeholder={t('form.messageExample')}
+        hint={t('form.messageHint')}
+        minHeight={96}
         optional
         multiline
         maxLength={MAX_OFFER_TEXT_LENGTH}
@@ -105,12 +107,12 @@ function OfferForm({ crop, bid }: { crop: Crop; bid: ListedBid }) {
 }
 
 export function NewOfferScreen({ cropId, bidId }: { cropId: string; bidId: string }) {
-  const query = useQuery(bidDetailQuery(bidId));
+  const { bidQuery } = useBid(bidId);
   const gone = <EmptyState picture="search" message={fieldErrorText('bid_not_open')} />;
   return (
     <WithCrop cropId={cropId}>
       {(crop) => (
-        <LoadedScreen query={query} missing={gone}>
+        <LoadedScreen query={bidQuery} missing={gone}>
           {(bid) => bid && <OfferForm crop={crop} bid={bid} />}
         </LoadedScreen>
       )}

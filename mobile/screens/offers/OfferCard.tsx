@@ -14,7 +14,7 @@ import { Text } from '@/ui/Text';
 interface Props {
   offer: Offer;
   side: Side;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 export function OfferCard({ offer, side, onPress }: Props) {
@@ -33,17 +33,19 @@ export function OfferCard({ offer, side, onPress }: Props) {
         <Text variant="small" color="body" numberOfLines={2}>
           {words.otherParty(offer, side)}
         </Text>
-        <Text variant="small" color="muted">
-          {`${cropName(offer)} · ${format.month(offer.deliveryMonth)}`}
+        <Text variant="small" color="muted" numberOfLines={2}>
+          {[cropName(offer), format.month(offer.deliveryMonth), offer.site].join(' · ')}
         </Text>
         <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Chip tone={statusLooks[status].tone} label={t(`status.${status}`)} />
           <Text variant="caption" color="muted">
-            {format.moment(offer.decidedAt ?? offer.createdAt)}
+            {status === 'pending'
+              ? t('expires', { time: format.moment(offer.expiresAt) })
+              : format.moment(offer.decidedAt ?? offer.createdAt)}
           </Text>
         </View>
       </View>
-      {onPress && <Icon name="chevron-right" color="muted" />}
+      <Icon name="chevron-right" color="muted" />
     </Card>
   );
 }

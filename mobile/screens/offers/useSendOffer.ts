@@ -24,14 +24,18 @@ export function useSendOffer(cropId: string, bid: ListedBid) {
     const input = { ...values, id, cropId, bidId: bid.id, priceEurT, transportDeductionEurT };
     const { totalEur, netEur } = offerTotals(input);
     const lines = [
+      bid.buyerName,
       words.deal(input),
       t('form.confirmTotal', { amount: format.euros(totalEur) }),
       netEur !== totalEur && t('form.confirmNet', { amount: format.euros(netEur) }),
       t('form.confirmDelivery', { period: words.period(values.deliveryPeriod) }),
     ];
+    const paragraphs = [lines.filter(Boolean).join('\n'), t('form.binding')];
+    // On a small screen the message field is out of sight.
+    if (!values.message) paragraphs.push(t('form.noMessage'));
     const confirmed = await confirm({
-      title: t('form.confirmTitle', { buyer: bid.buyerName }),
-      message: `${lines.filter(Boolean).join('\n')}\n\n${t('form.binding')}`,
+      title: t('form.confirmTitle'),
+      message: paragraphs.join('\n\n'),
       confirmLabel: t('form.confirm'),
     });
     if (!confirmed) return false;
