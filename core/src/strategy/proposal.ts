@@ -13,6 +13,8 @@ export interface FarmLimits {
   campaign: Campaign;
   expectedKg: Kilograms;
   unsoldKg: Kilograms;
+  /** What the saved plan's first tranche has sold, which `unsoldKg` no longer counts. */
+  firstTrancheSoldKg: Kilograms;
   /** Null while the farmer has not said. */
   storageKg: Kilograms | null;
   cashNeedDate: Day | null;
@@ -24,8 +26,14 @@ type Plan = Omit<StrategyInput, 'targetPriceEurT'>;
 export const overflowOf = ({ unsoldKg, storageKg }: FarmLimits): Kilograms =>
   storageKg === null ? 0 : Math.max(0, unsoldKg - storageKg);
 
-const overflowPct = (limits: FarmLimits) =>
-  Math.ceil((overflowOf(limits) * 100) / limits.expectedKg);
+/** The least volume for a first tranche, so that what it has left to sell covers the overflow. */
+function neededFirstVolume(limits: FarmLimits): Kilograms {
+  const overflow = overflowOf(limits);
+  return overflow > 0 ? overflow + limits.firstTrancheSoldKg : 0;
+}
+
+const neededFirstPct = (limits: FarmLimits) =>
+  Math.ceil((neededFirstVolume(limits) * 100) / limits.expectedKg);
 
 const comingCashDate = ({ cashNeedDate, today }: FarmLimits) =>
   cashNeedDate && cashNeedDate >= today ? cashNeedDate : null;
@@ -36,7 +44,7 @@ const splitEvenly = (percent: number, count: number) =>
 /** Whole percents, as even as they can be once the first covers what will not fit in storage. */
 export function proposeShares(limits: FarmLimits, count: number): number[] {
   const others = count - 1;
-  const first = Math.min(Math.max(Math.ceil(100 / count), overflowPct(limits)), 100 - others);
+  const first = Math.min(Math.max(Math.ceil(100 / count), neededFirstPct(limits)), 100 - others);
   return [first, ...splitEvenly(100 - first, others)];
 }
 
@@ -48,7 +56,7 @@ export function proposePlan(limits: FarmLimits): Plan {
   return {
     windowStart: today,
     windowEnd: cashDate && cashDate < usualEnd ? cashDate : usualEnd,
-    sharesPct: proposeShares(limits, Math.min(USUAL_TRANCHE_COUNT, 101 - overflowPct(limits))),
+    sharesPct: proposeShares(limits, Math.min(USUAL_TRANCHE_COUNT, 101 - neededFirstPct(limits))),
   };
 }
 
@@ -56,10 +64,11 @@ type PlanWarning = 'storage' | 'cash';
 
 /** The limits that a plan breaks. It can be saved all the same. */
 export function planWarnings(limits: FarmLimits, plan: Omit<Plan, 'windowStart'>): PlanWarning[] {
+  if (limits.unsoldKg <= 0) return [];
   const firstVolume = trancheVolume(limits.expectedKg, plan.sharesPct.map(toShare), 1);
   const cashDate = comingCashDate(limits);
   const warnings: PlanWarning[] = [];
-  if (firstVolume < overflowOf(limits)) warnings.push('storage');
+  if (firstVolume < neededFirstVolume(limits)) warnings.push('storage');
   if (cashDate && plan.windowEnd > cashDate) warnings.push('cash');
   return warnings;
 }

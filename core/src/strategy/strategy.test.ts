@@ -72,6 +72,7 @@ describe('the proposed plan', () => {
     campaign: '2026/27',
     expectedKg: 100_000,
     unsoldKg: 100_000,
+    firstTrancheSoldKg: 0,
     storageKg: null,
     cashNeedDate: null,
     today: '2027-01-06',
@@ -81,6 +82,14 @@ describe('the proposed plan', () => {
     [{}, { sharesPct: [34, 33, 33], windowStart: '2027-01-06', windowEnd: '2027-06-30' }],
     [{ storageKg: 40_500 }, { sharesPct: [60, 20, 20] }],
     [{ storageKg: 40_500, unsoldKg: 50_000 }, { sharesPct: [34, 33, 33] }],
+    [
+      { storageKg: 40_000, unsoldKg: 75_000, firstTrancheSoldKg: 25_000 },
+      { sharesPct: [60, 20, 20] },
+    ],
+    [
+      { storageKg: 40_000, unsoldKg: 40_000, firstTrancheSoldKg: 60_000 },
+      { sharesPct: [34, 33, 33] },
+    ],
     [{ storageKg: 0 }, { sharesPct: [100] }],
     [{ cashNeedDate: '2027-03-15' }, { windowEnd: '2027-03-15' }],
     [{ cashNeedDate: '2026-12-01' }, { windowEnd: '2027-06-30' }],
@@ -105,6 +114,14 @@ describe('the proposed plan', () => {
   test('a plan that breaks the storage or the cash date is warned of', () => {
     const limits = { ...free, storageKg: 40_000, cashNeedDate: '2027-06-29' };
     expect(planWarnings(limits, { ...window, sharesPct: [59, 41] })).toEqual(['storage', 'cash']);
+    expect(planWarnings({ ...limits, unsoldKg: 0 }, { ...window, sharesPct: [59, 41] })).toEqual(
+      [],
+    );
+  });
+
+  test('the storage warning stays while the first tranche has too little left to sell', () => {
+    const limits = { ...free, storageKg: 40_000, unsoldKg: 75_000, firstTrancheSoldKg: 25_000 };
+    expect(planWarnings(limits, { ...window, sharesPct: [40, 60] })).toEqual(['storage']);
   });
 });
 

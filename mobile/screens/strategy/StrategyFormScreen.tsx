@@ -46,13 +46,14 @@ function StrategyForm({ crop, saved }: { crop: Crop; saved: Strategy | null }) {
 }
 
 export function StrategyFormScreen({ cropId }: { cropId: string }) {
+  const { t } = useTranslation('strategy');
   const strategy = useStrategy(cropId);
   // The proposal is made once, so it waits for the farm's storage.
   const farm = useFarm();
   return (
-    <LoadedScreen query={farm}>
+    <LoadedScreen title={t('form.title')} query={farm}>
       {() => (
-        <LoadedScreen query={strategy}>
+        <LoadedScreen title={t('form.title')} query={strategy}>
           {(saved) => (
             <WithCrop cropId={cropId}>
               {(crop) => <StrategyForm crop={crop} saved={saved} />}

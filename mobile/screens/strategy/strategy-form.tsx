@@ -14,10 +14,11 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type * as z from 'zod';
-import { PlanWarnings } from './PlanWarnings';
+import { usePlanWarnings } from './usePlanWarnings';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/i18n';
 import { fieldErrorText } from '@/i18n/problems';
+import { Banner } from '@/ui/Banner';
 import { ChoiceChip } from '@/ui/ChoiceChip';
 import { DateField } from '@/ui/form/DateField';
 import { Field } from '@/ui/form/Field';
@@ -47,13 +48,13 @@ export function strategyValues(
   };
 }
 
-function ShareFields({ limits }: { limits: FarmLimits }) {
+/** `shares` are those typed, once each of them reads as a number. */
+function ShareFields({ limits, shares }: { limits: FarmLimits; shares?: number[] }) {
   const { t } = useTranslation('strategy');
   const format = useFormat();
   const { control, setValue, trigger } = useFormContext<StrategyValues>();
   const { errors, isSubmitted } = useFormState({ control });
-  const [typed, windowEnd] = useWatch({ control, name: ['sharesPct', 'windowEnd'] });
-  const shares = typedNumber(shareField, useLanguage()).array().safeParse(typed).data;
+  const typed = useWatch({ control, name: 'sharesPct' });
   const totalProblem = (errors.sharesPct?.root ?? errors.sharesPct)?.message;
 
   // The form checks again only the field that changed, and the total belongs to none of them.
@@ -81,12 +82,13 @@ function ShareFields({ limits }: { limits: FarmLimits }) {
       </Field>
       <View className="flex-row flex-wrap gap-3">
         {typed.map((_, index) => (
-          <View key={`${index} of ${typed.length}`} className="min-w-32 grow basis-[40%]">
+          <View key={`${index} of ${typed.length}`} className="max-w-[50%] grow basis-[40%]">
             <NumberField
               control={control}
               name={`sharesPct.${index}`}
               label={t('tranche.name', { order: index + 1 })}
               unit="%"
+              error={!!totalProblem}
             />
           </View>
         ))}
@@ -101,7 +103,6 @@ function ShareFields({ limits }: { limits: FarmLimits }) {
           </Text>
         )}
       </View>
-      {shares && <PlanWarnings limits={limits} sharesPct={shares} windowEnd={windowEnd} />}
     </>
   );
 }
@@ -109,12 +110,18 @@ function ShareFields({ limits }: { limits: FarmLimits }) {
 export function StrategyFields({ limits }: { limits: FarmLimits }) {
   const { t } = useTranslation('strategy');
   const { control } = useFormContext<StrategyValues>();
+  const [typed, windowEnd] = useWatch({ control, name: ['sharesPct', 'windowEnd'] });
+  const shares = typedNumber(shareField, useLanguage()).array().safeParse(typed).data;
+  // While a share is being typed, nothing is said of the storage.
+  const { storage, cash } = usePlanWarnings(limits, { sharesPct: shares ?? [100], windowEnd });
   return (
     <>
       <NumberField control={control} name="targetPriceEurT" label={t('form.target')} unit="€/t" />
-      <ShareFields limits={limits} />
+      <ShareFields limits={limits} shares={shares} />
+      {!!storage && <Banner message={storage} />}
       <DateField control={control} name="windowStart" label={t('form.start')} />
       <DateField control={control} name="windowEnd" label={t('form.end')} />
+      {!!cash && <Banner message={cash} />}
     </>
   );
 }

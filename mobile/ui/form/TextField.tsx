@@ -15,8 +15,8 @@ export function TextField<Values extends FieldValues, Output>(props: Props<Value
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
-        error={!!error}
         {...input}
+        error={!!error || input.error}
       />
     </Field>
   );

@@ -2,22 +2,21 @@ import { toTonnes } from '@cropprice/core/amounts';
 import { type FarmLimits, overflowOf, planWarnings } from '@cropprice/core/strategy/proposal';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/format';
-import { Banner } from '@/ui/Banner';
 
-interface Props {
-  limits: FarmLimits;
-  sharesPct: number[];
-  windowEnd: string;
-}
-
-export function PlanWarnings({ limits, ...plan }: Props) {
+/** A sentence for each of the farm's limits that the plan breaks. */
+export function usePlanWarnings(
+  limits: FarmLimits,
+  plan: { sharesPct: number[]; windowEnd: string },
+) {
   const { t } = useTranslation('strategy');
   const format = useFormat();
+  const broken = planWarnings(limits, plan);
   const values = {
     tonnes: format.tonnes(toTonnes(overflowOf(limits))),
     day: limits.cashNeedDate && format.day(limits.cashNeedDate),
   };
-  return planWarnings(limits, plan).map((warning) => (
-    <Banner key={warning} message={t(`warning.${warning}`, values)} />
-  ));
+  return {
+    storage: broken.includes('storage') ? t('warning.storage', values) : undefined,
+    cash: broken.includes('cash') ? t('warning.cash', values) : undefined,
+  };
 }
