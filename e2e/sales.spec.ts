@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { button, expect, field, shown, test } from './fixtures';
+import { typeCode } from './steps/accounts';
 import { wheat, grower, addSale } from './steps/sales';
 
 test('a sale outlives its crop, and can be moved, edited and deleted', async ({ server, open }) => {
@@ -43,11 +44,6 @@ test('a queued sale waits out a refused token and another account, then syncs on
 }) => {
   const [{ farmer, path }, other] = [await grower(server), await grower(server)];
   const page = await open(server, farmer, { path });
-  async function signIn({ email }) {
-    await field(page, 'E-mail address').fill(email);
-    await button(page, 'Send me a code').click();
-    await field(page, 'Sign-in code').fill(await server.codeFor(email));
-  }
   await expect(shown(page, /^No sale yet/)).toBeVisible();
   await page.context().setOffline(true);
   await addSale(page, 'Martin', '30', '200');
@@ -59,14 +55,14 @@ test('a queued sale waits out a refused token and another account, then syncs on
 
   await farmer.delete('/auth/session');
   await page.context().setOffline(false);
-  await signIn(other.farmer);
+  await typeCode(page, server, other.farmer.email);
   await expect(page.getByTestId('crop-card')).toContainText('0 t of 100 t');
   await button(page, 'Profile and settings').click();
   await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   expect((await other.farmer.get('/sales')).items).toEqual([]);
 
-  await signIn(farmer);
+  await typeCode(page, server, farmer.email);
   await expect(page.getByTestId('crop-card')).toContainText('30 t of 100 t');
   const returned = await server.signIn(farmer.email);
   await expect

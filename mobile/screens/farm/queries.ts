@@ -18,7 +18,7 @@ const cropsQuery = queryOptions({
 export const useFarm = () => useQuery(farmQuery);
 export const useCrops = () => useQuery(cropsQuery);
 /** Its data is null when the farm has no such crop. */
-export const useCrop = (cropId: string) =>
+export const useCrop = (cropId: string | null) =>
   useQuery({ ...cropsQuery, select: (crops) => crops.find(({ id }) => id === cropId) ?? null });
 
 export async function saveFarm(input: FarmInput): Promise<void> {

@@ -5,12 +5,12 @@ import { randomUUID } from 'expo-crypto';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCropSales } from '../sales/queries';
-import { RecordActions, RefusalBanner, useFarmCropOptions, WithRecord } from '../sales/record-form';
+import { RecordCropField, RecordForm } from '../sales/RecordForm';
+import { WithRecord } from '../sales/WithRecord';
 import { type LinkedNote, useNotes } from './queries';
 import { useSaleLabel } from './useSaleLabel';
 import { useFormat } from '@/i18n/format';
 import { saveRecords } from '@/store/sync/records';
-import { FormScreen } from '@/ui/form/FormScreen';
 import { PickerField } from '@/ui/form/PickerField';
 import { TextField } from '@/ui/form/TextField';
 
@@ -19,10 +19,9 @@ const noteFormSchema = noteFields.extend({ id: idField });
 const LONG_NOTE = 0.8 * MAX_NOTE_LENGTH;
 
 function NoteForm({ cropId, note }: { cropId: string | null; note?: LinkedNote }) {
-  const { t } = useTranslation(['sales', 'common']);
+  const { t } = useTranslation('sales');
   const format = useFormat();
   const saleLabel = useSaleLabel();
-  const crops = useFarmCropOptions();
   const form = useForm({
     resolver: zodResolver(noteFormSchema),
     defaultValues: {
@@ -35,18 +34,16 @@ function NoteForm({ cropId, note }: { cropId: string | null; note?: LinkedNote }
   const { control, setValue } = form;
   const [chosenCropId = null, text] = useWatch({ control, name: ['cropId', 'text'] });
   const sales = useCropSales(chosenCropId);
-  const crop = crops.find(({ value }) => value === cropId);
   const length = { length: format.number(text.length), limit: format.number(MAX_NOTE_LENGTH) };
 
   return (
-    <FormScreen
-      title={t(note ? 'note.edit' : 'note.add')}
-      subtitle={note ? undefined : crop?.label}
+    <RecordForm
+      kind="note"
+      cropId={cropId}
+      record={note}
       form={form}
       save={(values) => saveRecords({ notes: [values] })}
-      footer={(close) => note && <RecordActions collection="notes" record={note} close={close} />}
     >
-      <RefusalBanner record={note} />
       <TextField
         control={control}
         name="text"
@@ -66,18 +63,9 @@ function NoteForm({ cropId, note }: { cropId: string | null; note?: LinkedNote }
           ]}
         />
       )}
-      {note && (
-        <PickerField
-          control={control}
-          name="cropId"
-          label={t('common:field.crop')}
-          hint={crop ? undefined : t('orphans.hint')}
-          options={crops}
-          // Still linked, the note would stay with its sale's crop.
-          onPicked={(picked) => picked !== chosenCropId && setValue('saleId', null)}
-        />
-      )}
-    </FormScreen>
+      {/* Still linked, a moved note would stay with its sale's crop. */}
+      {note && <RecordCropField onMoved={() => setValue('saleId', null)} />}
+    </RecordForm>
   );
 }
 

@@ -8,13 +8,14 @@ import { randomUUID } from 'expo-crypto';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { LocalSale } from './queries';
-import { RecordActions, RefusalBanner, useFarmCropOptions, WithRecord } from './record-form';
+import { RecordCropField, RecordForm } from './RecordForm';
+import { WithRecord } from './WithRecord';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/i18n';
 import { saveRecords, useRecord } from '@/store/sync/records';
+import { DemoChip } from '@/ui/DemoChip';
 import { DateField } from '@/ui/form/DateField';
-import { FormScreen } from '@/ui/form/FormScreen';
-import { ChoiceField, PickerField } from '@/ui/form/PickerField';
+import { ChoiceField } from '@/ui/form/PickerField';
 import { NumberField, TextField } from '@/ui/form/TextField';
 
 const saleFormSchema = (language: Language) =>
@@ -25,10 +26,9 @@ const saleFormSchema = (language: Language) =>
   });
 
 function SaleForm({ cropId, sale }: { cropId: string; sale?: LocalSale }) {
-  const { t } = useTranslation(['sales', 'common']);
+  const { t } = useTranslation('sales');
   const language = useLanguage();
   const format = useFormat();
-  const crops = useFarmCropOptions();
   const form = useForm({
     resolver: zodResolver(saleFormSchema(language)),
     defaultValues: {
@@ -44,26 +44,17 @@ function SaleForm({ cropId, sale }: { cropId: string; sale?: LocalSale }) {
   });
   const { control } = form;
   const deduction = sale?.transportDeductionEurT;
-  const crop = crops.find(({ value }) => value === cropId);
 
   return (
-    <FormScreen
-      title={t(sale ? 'sale.edit' : 'sale.add')}
-      subtitle={sale ? undefined : crop?.label}
+    <RecordForm
+      kind="sale"
+      cropId={cropId}
+      record={sale}
       form={form}
       save={(values) => saveRecords({ sales: [values] })}
-      footer={(close) => sale && <RecordActions collection="sales" record={sale} close={close} />}
     >
-      <RefusalBanner record={sale} />
-      {sale && (
-        <PickerField
-          control={control}
-          name="cropId"
-          label={t('common:field.crop')}
-          hint={crop ? undefined : t('orphans.hint')}
-          options={crops}
-        />
-      )}
+      {sale && <DemoChip />}
+      {sale && <RecordCropField />}
       <TextField
         control={control}
         name="buyerName"
@@ -89,7 +80,7 @@ function SaleForm({ cropId, sale }: { cropId: string; sale?: LocalSale }) {
           options={saleChannels.map((value) => ({ value, label: t(`channel.${value}`) }))}
         />
       )}
-    </FormScreen>
+    </RecordForm>
   );
 }
 

@@ -6,6 +6,9 @@ import { useFarmerNavigation } from '@/app/navigation';
 import { useFormat } from '@/i18n/format';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { useTextWidth } from '@/ui/useTextWidth';
+
+const NAME_WIDTH = 130;
 
 export function SaleRow({ sale }: { sale: LocalSale }) {
   const { t } = useTranslation('sales');
@@ -18,8 +21,8 @@ export function SaleRow({ sale }: { sale: LocalSale }) {
       className="gap-1.5 border-b border-line py-3"
       onPress={() => navigation.navigate('EditSale', { saleId: sale.id })}
     >
-      <View className="flex-row gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap gap-x-3">
+        <View className="flex-1" style={{ minWidth: useTextWidth(NAME_WIDTH) }}>
           <Text variant="heading" numberOfLines={2}>
             {sale.buyerName}
           </Text>
@@ -27,7 +30,7 @@ export function SaleRow({ sale }: { sale: LocalSale }) {
             {`${format.day(sale.date)} · ${t(`channel.${sale.channel}`)}`}
           </Text>
         </View>
-        <View className="max-w-[55%] items-end">
+        <View className="ml-auto max-w-full items-end">
           <Text variant="heading" tabular>
             {format.pricePerTonne(sale.priceEurT)}
           </Text>

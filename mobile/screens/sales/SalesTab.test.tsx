@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { byDate } from './queries';
 import { saleRoutes } from './routes';
 import { SalesTab } from './SalesTab';
 import { useSyncEngine } from '@/store/sync/lifecycle';
@@ -32,4 +33,14 @@ test('a sale with a bad value is held at its field, then saved and counted', asy
   fireEvent.changeText(screen.getByLabelText('Price'), '212,50');
   fireEvent.press(screen.getByText('Save'));
   expect(await screen.findByText('29%')).toBeOnTheScreen();
+});
+
+test('of two sales on one day, the one typed last comes first', () => {
+  const sale = (id, date, hour) => ({ id, date, updatedAt: `2030-08-09T${hour}:00:00.000Z` });
+  const sales = [
+    sale('b', '2030-08-01', 10),
+    sale('a', '2030-08-01', 11),
+    sale('c', '2030-07-31', 12),
+  ];
+  expect(byDate(sales).map(({ id }) => id)).toEqual(['a', 'b', 'c']);
 });

@@ -16,7 +16,9 @@ export const latestFirst =
   (a: Item, b: Item) =>
     keyOf(a) + a.id < keyOf(b) + b.id ? 1 : -1;
 
-export const byDate = (sales: LocalSale[]) => sales.slice().sort(latestFirst(({ date }) => date));
+/** Within a day, the sale that was just typed comes first. */
+export const byDate = (sales: LocalSale[]) =>
+  sales.slice().sort(latestFirst(({ date, updatedAt }) => date + updatedAt));
 
 /** The crop's sales on this device, sent or not, latest date first. */
 export function useCropSales(cropId: string | null): LocalSale[] {

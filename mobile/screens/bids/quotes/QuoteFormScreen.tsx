@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WithCrop } from '../../farm/WithCrop';
 import { usePosition } from '../../sales/queries';
-import { RefusalBanner } from '../../sales/record-form';
+import { RefusalBanner } from '../../sales/RefusalBanner';
 import { deliveryMonths, quoteFormSchema, quoteValues } from './quote-form';
 import { QuotePriceField } from './QuotePriceField';
 import { useKnownBuyers } from './useKnownBuyers';

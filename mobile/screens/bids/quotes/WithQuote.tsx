@@ -1,7 +1,7 @@
 import type { Crop } from '@cropprice/core/farm/schemas';
 import type { ReactNode } from 'react';
 import { WithCrop } from '../../farm/WithCrop';
-import { WithRecord } from '../../sales/record-form';
+import { WithRecord } from '../../sales/WithRecord';
 import { useRecord } from '@/store/sync/records';
 import type { LocalRecord } from '@/store/sync/slice';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCrops } from '../../farm/queries';
 import { WithCrop } from '../../farm/WithCrop';
-import { RefusalBanner } from '../../sales/record-form';
+import { RefusalBanner } from '../../sales/RefusalBanner';
 import { QuoteActions, renewQuote } from '../quotes/QuoteActions';
 import { BidComparison } from './BidComparison';
 import { BidHistory } from './BidHistory';
