@@ -12,7 +12,8 @@ test('a wrong code is named, and a buyer lands on Buyer Desk', async ({ server, 
   const code = await server.codeFor(email);
   await field(page, 'Sign-in code').fill(code === '000000' ? '000001' : '000000');
   await expect(shown(page, 'This is not the code we sent')).toBeVisible();
-  await field(page, 'Sign-in code').fill(code);
+  // Typed after the wrong one, without erasing it.
+  await field(page, 'Sign-in code').pressSequentially(code);
 
   await page.getByRole('radio', { name: /^Buyer/ }).click();
   await field(page, 'Your name').fill('Alex');
@@ -22,6 +23,26 @@ test('a wrong code is named, and a buyer lands on Buyer Desk', async ({ server, 
   await page.getByRole('radio', { name: /Eure-et-Loir/ }).click();
   await button(page, 'Continue').click();
   await expect(page.getByRole('tab', { name: 'My bids' })).toBeVisible();
+});
+
+test('a new code can be asked for after 30 seconds, and empties the boxes', async ({
+  server,
+  open,
+}) => {
+  const page = await open(server);
+  const { email } = await server.farmer();
+  await page.clock.install();
+  await field(page, 'E-mail address').fill(email);
+  await button(page, 'Send me a code').click();
+  await server.codeFor(email);
+  await field(page, 'Sign-in code').fill('123');
+  await expect(button(page, /^New code in/)).toBeDisabled();
+
+  await page.clock.fastForward(30_000);
+  await button(page, 'Send a new code').click();
+  await expect(shown(page, 'We sent a new code to')).toBeVisible();
+  await field(page, 'Sign-in code').pressSequentially(await server.codeFor(email));
+  await expect(button(page, 'Add your first crop')).toBeVisible();
 });
 
 test('the session survives a reload, with no secret that a script could read', async ({

@@ -20,8 +20,13 @@
       #root {
         display: flex;
       }
-      #root:empty {
-        background: url('/icon-192.png') center / 96px no-repeat;
+      #root:empty::before {
+        content: '';
+        width: 96px;
+        height: 96px;
+        margin: auto;
+        border-radius: 22px;
+        background: url('/icon-192.png') center / cover;
       }
     </style>
   </head>

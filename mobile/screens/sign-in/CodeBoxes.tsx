@@ -9,6 +9,14 @@ interface Props {
   onChange: (code: string) => void;
 }
 
+/** Digits typed or pasted after a full code start a new one, so that a wrong one need not be erased. */
+function codeAfter(code: string, text: string): string {
+  const digits = text.replace(/\D/g, '');
+  const overflows =
+    code.length === CODE_LENGTH && digits.length > CODE_LENGTH && digits.startsWith(code);
+  return digits.slice(overflows ? CODE_LENGTH : 0).slice(0, CODE_LENGTH);
+}
+
 /** One unseen input lies over the boxes, so that pasting and the phone's autofill just work. */
 export function CodeBoxes({ label, code, invalid, onChange }: Props) {
   const border = (index: number) => {
@@ -32,7 +40,7 @@ export function CodeBoxes({ label, code, invalid, onChange }: Props) {
       <TextInput
         aria-label={label}
         value={code}
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={(text) => onChange(codeAfter(code, text))}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

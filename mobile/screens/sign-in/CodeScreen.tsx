@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CodeBoxes } from './CodeBoxes';
-import { requestCode } from './request-code';
+import { ResendButton } from './ResendButton';
 import { errorText } from '@/i18n/problems';
 import { signIn } from '@/services/session';
 import { Banner } from '@/ui/Banner';
@@ -13,39 +13,11 @@ import { FormBody } from '@/ui/form/FormScreen';
 import { Header } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { showError, showToast } from '@/ui/Toast';
-import { useNow } from '@/ui/useNow';
-
-const RESEND_AFTER_SECONDS = 30;
-
-function ResendButton({ email }: { email: string }) {
-  const { t } = useTranslation('account');
-  const now = useNow(1000).getTime();
-  const [sentAt, setSentAt] = useState(now);
-  const seconds = RESEND_AFTER_SECONDS - Math.max(0, Math.round((now - sentAt) / 1000));
-  const resend = useMutation({
-    mutationFn: () => requestCode(email),
-    onError: showError,
-    onSuccess() {
-      setSentAt(Date.now());
-      showToast(t('code.resent'));
-    },
-  });
-  const label = seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend');
-  return (
-    <Button
-      look="link"
-      label={label}
-      disabled={seconds > 0}
-      busy={resend.isPending}
-      onPress={() => resend.mutate()}
-    />
-  );
-}
 
 export function CodeScreen({ email }: { email: string }) {
   const { t } = useTranslation('account');
   const [code, setCode] = useState('');
+  const [resent, setResent] = useState(false);
   const check = useMutation({
     mutationFn: (typed: string) => signIn('/auth/session', { email, code: typed }),
   });
@@ -57,14 +29,25 @@ export function CodeScreen({ email }: { email: string }) {
     if (typed.length === CODE_LENGTH) check.mutate(typed);
   }
 
+  function startOver() {
+    setCode('');
+    setResent(true);
+    check.reset();
+  }
+
   return (
     <Screen>
       <Header title={t('code.title')} />
       <FormBody>
         <View className="w-full max-w-sm gap-5 self-center pt-4">
-          <Text color="muted" className="text-center">
-            {t('code.sentTo', { email })}
-          </Text>
+          <View role="status" className="gap-0.5">
+            <Text color="muted" className="text-center">
+              {t(resent ? 'code.resentTo' : 'code.sentTo')}
+            </Text>
+            <Text variant="label" className="text-center">
+              {email}
+            </Text>
+          </View>
           <CodeBoxes
             label={t('code.label')}
             code={code}
@@ -80,7 +63,7 @@ export function CodeScreen({ email }: { email: string }) {
             needsConnection
             onPress={() => check.mutate(code)}
           />
-          <ResendButton email={email} />
+          <ResendButton email={email} onSent={startOver} />
         </View>
       </FormBody>
     </Screen>

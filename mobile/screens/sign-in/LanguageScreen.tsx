@@ -2,10 +2,13 @@ import { languages } from '@cropprice/core/language';
 import { View } from 'react-native';
 import { Brand } from './Brand';
 import { chooseLanguage, languageNames } from '@/i18n/i18n';
+import { useInstance } from '@/services/instance';
 import { Button } from '@/ui/Button';
 import { Screen, ScrollBody } from '@/ui/Screen';
 
 export function LanguageScreen() {
+  // Fetched now, so that Sign-in opens with its buttons in place on a slow connection.
+  useInstance();
   return (
     <Screen>
       <ScrollBody contentContainerClassName="grow justify-center gap-10 p-6">

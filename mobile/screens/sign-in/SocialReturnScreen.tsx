@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useSignInNavigation } from '@/app/navigation';
 import { errorText } from '@/i18n/problems';
 import { finishSocialSignIn, type SocialOutcome } from '@/services/social-sign-in';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
-import { colors } from '@/ui/theme';
+import { Spinner } from '@/ui/Spinner';
 
 export function SocialReturnScreen({ ticket, problem }: SocialOutcome) {
   const { t } = useTranslation();
@@ -25,12 +24,7 @@ export function SocialReturnScreen({ ticket, problem }: SocialOutcome) {
           <Button label={t('back')} onPress={() => navigation.popTo('SignIn')} />
         </EmptyState>
       ) : (
-        <ActivityIndicator
-          aria-label={t('loading')}
-          size="large"
-          color={colors.teal}
-          className="flex-1"
-        />
+        <Spinner />
       )}
     </Screen>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
+import { Spinner } from '../Spinner';
 import { Field, type FieldProps, useField } from './Field';
 import { PickerButton } from './PickerButton';
 import { useFormat } from '@/i18n/format';
@@ -38,7 +39,7 @@ export function DateField<Values extends FieldValues, Output>(props: FieldProps<
       {open && (
         <Sheet title={props.label} onClose={() => setOpen(false)}>
           <View className="h-[440px] shrink px-2">
-            <Suspense>
+            <Suspense fallback={<Spinner />}>
               <DayCalendar value={day} onPick={pick} />
             </Suspense>
           </View>

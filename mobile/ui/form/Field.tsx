@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Text } from '../Text';
 import { fieldErrorText } from '@/i18n/problems';
 
-export interface FieldLabels {
+interface FieldLabels {
   label: string;
   hint?: string;
   optional?: boolean;
