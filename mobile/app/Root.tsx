@@ -10,7 +10,7 @@ import { Platform } from 'react-native';
 import { agentFlow } from './agent-flow';
 import { buyerFlow } from './buyer-flow';
 import { farmerFlow } from './farmer-flow';
-import type { Flow } from './role-app';
+import type { Flow } from './role-flow';
 import { type AnyRoutes, pathsOf, stackOf } from './routes';
 import { useSessionUpkeep } from './useSessionUpkeep';
 import { LanguageScreen } from '@/screens/sign-in/LanguageScreen';

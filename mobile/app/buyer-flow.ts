@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { BuyerTabs } from './navigation';
-import { roleFlow } from './role-app';
+import { roleFlow } from './role-flow';
 import type { Routes } from './routes';
 import { DeskScreen } from '@/screens/desk/DeskScreen';
 import { deskRoutes } from '@/screens/desk/routes';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { FarmerTabs } from './navigation';
-import { type Flow, roleFlow } from './role-app';
+import { type Flow, roleFlow } from './role-flow';
 import type { Routes } from './routes';
 import { AlertsScreen } from '@/screens/alerts/AlertsScreen';
 import { alertRoutes } from '@/screens/alerts/routes';

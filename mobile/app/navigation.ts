@@ -22,14 +22,14 @@ export type FarmerTabs = {
   Alerts: undefined;
 };
 export type BuyerTabs = { Desk: undefined; Inbox: undefined; Notifications: undefined };
-export type AgentTabs = { Threads: undefined; Articles: undefined; Notifications: undefined };
+export type AgentTabs = { Threads: undefined; Articles: undefined };
 
-export type SharedParams = ProfileParams & HelpParams;
+type SharedParams = ProfileParams & HelpParams;
 type RoleParams<Tabs extends object> = SharedParams & {
   Home: NavigatorScreenParams<Tabs> | undefined;
 };
 
-export type FarmerParams = RoleParams<FarmerTabs> &
+type FarmerParams = RoleParams<FarmerTabs> &
   FarmParams &
   BidParams &
   MarketParams &
@@ -38,8 +38,8 @@ export type FarmerParams = RoleParams<FarmerTabs> &
   StrategyParams &
   SimulatorParams &
   AlertParams;
-export type BuyerParams = RoleParams<BuyerTabs> & DeskParams & BuyerOfferParams;
-export type AgentParams = RoleParams<AgentTabs> & ConsoleParams;
+type BuyerParams = RoleParams<BuyerTabs> & DeskParams & BuyerOfferParams;
+type AgentParams = RoleParams<AgentTabs> & ConsoleParams;
 
 export const useSignInNavigation = () => useNavigation<StackNavigationProp<SignInParams>>();
 export const useSharedNavigation = () => useNavigation<StackNavigationProp<SharedParams>>();

@@ -16,14 +16,17 @@ import { useRefresh } from '@/ui/useRefresh';
 function ListActions() {
   const { t } = useTranslation('alerts');
   const unreadCount = useUnreadCount();
+  const hasPrices = useNotifications().data?.pages.some(({ items }) =>
+    items.some((news) => 'cropType' in news),
+  );
   const test = useMutation({
     mutationFn: sendTestNotification,
     onError: showError,
   });
   return (
     <View className="gap-2 pt-3">
-      <DemoChip />
       <PermissionBanner />
+      {hasPrices && <DemoChip />}
       <View className="-mx-4 flex-row flex-wrap justify-between">
         <Button
           look="link"

@@ -30,7 +30,6 @@ function openAsFarmer(navigation: ReturnType<typeof useFarmerNavigation>, news: 
 export function useOpenNotification(): (notification: AppNotification) => void {
   const { role } = useProfile();
   const asFarmer = useFarmerNavigation();
-  // An agent's tabs have the one screen that is needed here under the same name.
   const asBuyer = useBuyerNavigation();
 
   return useCallback(
@@ -39,6 +38,7 @@ export function useOpenNotification(): (notification: AppNotification) => void {
       if (!notification.read) markRead([notification.id]).catch(() => undefined);
       if (notification.type === 'supportReply') return asFarmer.navigate('SupportThread');
       if (role === 'farmer') return openAsFarmer(asFarmer, notification);
+      if (role !== 'buyer') return;
       if ('offerId' in notification)
         return asBuyer.navigate('ReceivedOffer', { offerId: notification.offerId });
       asBuyer.navigate('Home', { screen: 'Notifications' }, BACK_TO_TABS);

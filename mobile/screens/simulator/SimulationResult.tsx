@@ -6,8 +6,12 @@ import { useFormat } from '@/i18n/format';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
 import { DemoChip } from '@/ui/DemoChip';
+import { RowsPlaceholder } from '@/ui/placeholders/RowsPlaceholder';
 import { QueryView } from '@/ui/QueryView';
 import { Text } from '@/ui/Text';
+import { useTextWidth } from '@/ui/useTextWidth';
+
+const PRICE_WIDTH = 100;
 
 const marks = {
   hit: { tone: 'green', icon: 'check' },
@@ -23,12 +27,12 @@ function OutcomeRow({ campaign, highEurT, highDay, hit }: CampaignOutcome) {
   return (
     <View
       testID="campaign-outcome"
-      className="flex-row items-center gap-3 border-b border-line py-2.5"
+      className="flex-row flex-wrap items-center gap-x-3 border-b border-line py-2.5"
     >
       <Text variant="label" tabular>
         {campaign}
       </Text>
-      <View className="flex-1">
+      <View className="flex-1" style={{ minWidth: useTextWidth(PRICE_WIDTH) }}>
         <Text variant="heading" tabular>
           {format.pricePerTonne(highEurT)}
         </Text>
@@ -49,7 +53,7 @@ export function SimulationResult({ query }: { query: SimulationQuery }) {
   const { t } = useTranslation('simulator');
   const format = useFormat();
   return (
-    <QueryView query={useSimulation(query)}>
+    <QueryView query={useSimulation(query)} placeholder={<RowsPlaceholder />}>
       {({ hits, withoutData, campaigns, market, series }) => (
         <View className="gap-2">
           <Card highlighted className="gap-1">

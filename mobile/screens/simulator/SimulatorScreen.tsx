@@ -18,6 +18,9 @@ import { PickerField } from '@/ui/form/PickerField';
 import { NumberField } from '@/ui/form/TextField';
 import { Header } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
+import { useTextWidth } from '@/ui/useTextWidth';
+
+const MONTH_WIDTH = 148;
 
 /** The result follows the fields, so it can never belong to other values than those on screen. */
 export function SimulatorScreen(start: SimulatorStart) {
@@ -32,6 +35,7 @@ export function SimulatorScreen(start: SimulatorStart) {
   });
   const query = schema.safeParse(useWatch({ control })).data;
   const months = CAMPAIGN_MONTHS.map((value) => ({ value, label: format.monthName(value) }));
+  const monthWidth = useTextWidth(MONTH_WIDTH);
 
   return (
     <Screen>
@@ -44,9 +48,9 @@ export function SimulatorScreen(start: SimulatorStart) {
           options={useCropOptions()}
         />
         <NumberField control={control} name="targetPriceEurT" label={t('target')} unit="€/t" />
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           {(['startMonth', 'endMonth'] as const).map((name) => (
-            <View key={name} className="flex-1">
+            <View key={name} className="flex-1" style={{ minWidth: monthWidth }}>
               <PickerField control={control} name={name} label={t(name)} options={months} />
             </View>
           ))}

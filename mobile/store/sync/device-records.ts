@@ -18,7 +18,7 @@ import { type KeyValueStorage, refOf, succeeds } from './storage-format';
 const RECORDS_BUDGET_BYTES = 3_500_000;
 const EVICTED_AT_ONCE_BYTES = 256 * 1024;
 
-export type Draft<Name extends CollectionName> = Omit<EditOf<Name>, 'updatedAt' | 'deleted'>;
+type Draft<Name extends CollectionName> = Omit<EditOf<Name>, 'updatedAt' | 'deleted'>;
 export type Drafts = { [Name in CollectionName]?: Draft<Name>[] };
 
 export interface DeviceParts {

@@ -12,7 +12,7 @@ const LONGEST_RETRY_MS = 60_000;
 /** Small enough for a page of long notes to cross a poor connection before it times out. */
 const PULLED_AT_ONCE = 200;
 
-export interface EngineParts extends DeviceParts {
+interface EngineParts extends DeviceParts {
   /** POST /sync. A refusal of the whole request rejects with its problem `code`. */
   transport: (request: SyncRequest, signal: AbortSignal) => Promise<unknown>;
   clock: Clock;

@@ -15,7 +15,7 @@ import {
   succeeds,
 } from './storage-format';
 
-export interface Copy {
+interface Copy {
   collection: CollectionName;
   record: PulledRecord;
 }
