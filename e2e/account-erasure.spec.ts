@@ -1,8 +1,9 @@
-import { DELETION_DELAY_MS } from '@cropprice/core/accounts/deletion';
 import { startServerProcess } from '../server/test/server-process';
 import { createStorage } from '../server/test/storage';
 import { expect, shown, test } from './fixtures';
 import { addSale, grower } from './steps/sales';
+
+const THIRTY_DAYS_MS = 30 * 24 * 3_600_000;
 
 /** The environment of a Node process whose clock is ahead. */
 function clockAhead(milliseconds: number) {
@@ -41,7 +42,7 @@ test('a second device keeps its unsent sale while a deletion can be cancelled, t
 
   await server.stop();
   const PORT = new URL(server.url).port;
-  server = await startServerProcess({ ...storage.env, PORT, ...clockAhead(DELETION_DELAY_MS) });
+  server = await startServerProcess({ ...storage.env, PORT, ...clockAhead(THIRTY_DAYS_MS) });
   await expect
     .poll(() => server.anonymous.post('/auth/purged-accounts', { ids: [farmer.id] }))
     .toEqual({ ids: [farmer.id] });
