@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { byDate } from './queries';
 import { saleRoutes } from './routes';
 import { SalesTab } from './SalesTab';
@@ -33,6 +33,10 @@ test('a sale with a bad value is held at its field, then saved and counted', asy
   fireEvent.changeText(screen.getByLabelText('Price'), '212,50');
   fireEvent.press(screen.getByText('Save'));
   expect(await screen.findByText('29%')).toBeOnTheScreen();
+  await waitFor(async () =>
+    expect((await farmer.get('/sales')).items).toMatchObject([{ tonnes: 28.5, priceEurT: 212.5 }]),
+  );
+  await waitFor(() => expect(screen.queryByText('Not sent yet')).toBeNull());
 });
 
 test('of two sales on one day, the one typed last comes first', () => {
