@@ -1,4 +1,5 @@
 import type { Crop } from '@cropprice/core/farm/schemas';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { BestBidFigure } from '../bids/BestBidFigure';
 import { BestFuturesFigure } from '../market/BestFuturesFigure';
@@ -12,7 +13,7 @@ import { Icon } from '@/ui/Icon';
 import { CropPicture } from '@/ui/pictures/CropPicture';
 import { Text } from '@/ui/Text';
 
-export function CropCard({ crop }: { crop: Crop }) {
+export const CropCard = memo(function CropCard({ crop }: { crop: Crop }) {
   const navigation = useFarmerNavigation();
   const format = useFormat();
   const cropName = useCropName();
@@ -41,4 +42,4 @@ export function CropCard({ crop }: { crop: Crop }) {
       <NextStep crop={crop} />
     </Card>
   );
-}
+});

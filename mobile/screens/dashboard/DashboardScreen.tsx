@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useCrops, useFarm } from '../farm/queries';
 import { MarketStrip } from '../market/MarketStrip';
 import { useOverview } from '../market/queries';
 import { OrphanNotice } from '../sales/OrphanNotice';
-import { CropCards } from './CropCards';
+import { CropList } from './CropList';
 import { useFarmerNavigation } from '@/app/navigation';
 import { queryClient } from '@/services/query-client';
 import { Button } from '@/ui/Button';
@@ -12,7 +13,7 @@ import { HomeHeader } from '@/ui/HomeHeader';
 import { AddButton, IconButton } from '@/ui/IconButton';
 import { OfflineBanner } from '@/ui/OfflineBanner';
 import { QueryView } from '@/ui/QueryView';
-import { Screen, ScrollBody } from '@/ui/Screen';
+import { Screen } from '@/ui/Screen';
 import { useRefresh } from '@/ui/useRefresh';
 
 export function DashboardScreen() {
@@ -44,13 +45,17 @@ export function DashboardScreen() {
         />
       </HomeHeader>
       <OfflineBanner pricesAt={pricesAt} />
-      <ScrollBody refreshControl={refresh.control} contentContainerClassName="grow gap-3">
-        <MarketStrip />
-        <OrphanNotice />
-        <QueryView query={crops}>
-          {(list) => (list.length > 0 ? <CropCards crops={list} /> : noCrop)}
-        </QueryView>
-      </ScrollBody>
+      <CropList
+        crops={crops.data ?? []}
+        refreshControl={refresh.control}
+        header={
+          <View className="gap-3 pb-3">
+            <MarketStrip />
+            <OrphanNotice />
+          </View>
+        }
+        empty={<QueryView query={crops}>{() => noCrop}</QueryView>}
+      />
       {!!crops.data?.length && (
         <AddButton label={t('crop.add')} onPress={() => navigation.navigate('NewCrop')} />
       )}

@@ -1,0 +1,67 @@
+import { currentCampaign } from '@cropprice/core/campaign';
+import { inDashboardOrder, isSettled } from '@cropprice/core/farm/dashboard';
+import type { Crop } from '@cropprice/core/farm/schemas';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, type FlatListProps, View } from 'react-native';
+import { useSoldTonnes } from '../sales/useSoldTonnes';
+import { CropCard } from './CropCard';
+import { Button } from '@/ui/Button';
+import { SectionCaption } from '@/ui/Section';
+import { LIST_END_SPACE } from '@/ui/theme';
+
+interface Props extends Pick<FlatListProps<Crop>, 'refreshControl'> {
+  crops: Crop[];
+  header: ReactElement;
+  empty: ReactElement;
+}
+
+const CARDS_ON_A_SCREEN = 3;
+
+/**
+ * A card reads its crop's bids, which keeps them for use offline. So this is a list that draws ten
+ * screens ahead, which covers most farms, and not one that recycles cards.
+ */
+export function CropList({ crops, header, empty, refreshControl }: Props) {
+  const { t } = useTranslation('farm');
+  const soldTonnes = useSoldTonnes();
+  const [showAll, setShowAll] = useState(false);
+  const campaign = currentCampaign(new Date());
+  const shown = inDashboardOrder(crops, campaign).filter(
+    (crop) => showAll || !isSettled(crop, soldTonnes[crop.id] ?? 0, campaign),
+  );
+  const count = crops.length - shown.length;
+
+  const footer = (
+    <View className="px-4" style={{ paddingBottom: LIST_END_SPACE }}>
+      {count > 0 && (
+        <Button
+          look="link"
+          label={t('dashboard.showSoldOut', { count })}
+          onPress={() => setShowAll(true)}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <FlatList
+      tabIndex={0}
+      data={shown}
+      initialNumToRender={CARDS_ON_A_SCREEN}
+      refreshControl={refreshControl}
+      contentContainerStyle={{ flexGrow: 1 }}
+      ListHeaderComponent={header}
+      ListFooterComponent={crops.length > 0 ? footer : empty}
+      ListFooterComponentStyle={{ flexGrow: 1 }}
+      renderItem={({ item: crop, index }) => (
+        <View className="gap-3 px-4 pb-3">
+          {crop.campaign !== shown[index - 1]?.campaign && (
+            <SectionCaption title={t('dashboard.campaign', { campaign: crop.campaign })} />
+          )}
+          <CropCard crop={crop} />
+        </View>
+      )}
+    />
+  );
+}
