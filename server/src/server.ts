@@ -8,6 +8,7 @@ import { openDatabase } from './db/open';
 import { claimDatabase } from './demo/database-kind';
 import { features } from './features';
 import { buildApp } from './http/app';
+import { prepareShutdown } from './http/shutdown';
 import { scheduleJobs } from './jobs';
 import { openLiveHub } from './live/hub';
 import { createLog } from './log';
@@ -74,7 +75,7 @@ export async function startServer(
     if (settings.demo) for (const feature of features) await feature.seedDemo?.(context);
 
     const app = await buildApp(context, features);
-    cleanups.push(() => app.close());
+    cleanups.push(prepareShutdown(app));
     await app.listen({ port: settings.port, host: settings.host }).catch((error: Error) => {
       if (!('syscall' in error)) throw error;
       throw new OperatorError(`Cannot listen: ${error.message}. Set PORT or HOST to another.`);

@@ -2,6 +2,9 @@ import type { ErrorBody } from '@cropprice/core/problems/index';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { invalidFields, Refusal } from './refusal';
 
+/** What reading a body, or writing a reply, fails with once the client has gone. */
+const HANG_UP_CODES = ['ECONNRESET', 'ERR_STREAM_PREMATURE_CLOSE'];
+
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   if (error.validation) {
@@ -18,9 +21,14 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
     return new Refusal(413, 'too_large', { limit: `${megabytes} MB` });
   }
   if (statusCode === 429) return new Refusal(429, 'rate_limited');
-  if (statusCode < 500)
+  if (statusCode < 500) {
     return new Refusal(statusCode, 'invalid_request', { detail: error.message });
-  request.log.error({ err: error, req: request }, 'A request failed');
+  }
+  if (request.socket.destroyed && HANG_UP_CODES.includes(error.code)) {
+    request.log.info({ req: request }, 'The client hung up');
+  } else {
+    request.log.error({ err: error, req: request }, 'A request failed');
+  }
   return new Refusal(500, 'server_error');
 }
 

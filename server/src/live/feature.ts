@@ -4,6 +4,7 @@ import type { WebSocket } from 'ws';
 import { forAnyone } from '../access/guard';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
+import type { LiveClient } from './hub';
 
 const TOKEN_WAIT_MS = 15_000;
 const MAX_STREAMS_PER_USER = 20;
@@ -38,14 +39,29 @@ async function admit(socket: WebSocket, token: string, context: Context) {
   context.live.join({ socket, caller, token });
 }
 
+/** A stream hears what concerns the role that it joined with, so a new role has to reconnect. */
+async function checkAgain({ socket, token, caller }: LiveClient, context: Context) {
+  const current = await checkToken(socket, token, context);
+  if (current && current.role !== caller.role) socket.close();
+}
+
 export const liveFeature: Feature = {
   async routes(api, context) {
-    await api.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
+    await api.register(websocket, {
+      options: { maxPayload: MAX_MESSAGE_BYTES },
+      errorHandler(error, socket, request) {
+        request.log.info({ err: error }, 'A live stream broke');
+        socket.terminate();
+      },
+      // A polite close would wait half a minute for each phone that has lost its signal.
+      preClose(done) {
+        for (const socket of api.websocketServer.clients) socket.terminate();
+        done();
+      },
+    });
 
     context.callers.onForgotten((userId) => {
-      for (const { socket, token } of context.live.clientsOf(userId)) {
-        void checkToken(socket, token, context);
-      }
+      for (const client of context.live.clientsOf(userId)) void checkAgain(client, context);
     });
 
     // The token comes as the first message: browsers cannot set a header, and addresses get logged.

@@ -1,4 +1,6 @@
-import { expect, test } from 'vitest';
+import { once } from 'node:events';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import WebSocket from 'ws';
 import { apiClient, OPERATOR_KEY } from '../../test/api-client';
 import { onPostgres, useTestServer } from '../../test/test-server';
 
@@ -26,9 +28,28 @@ test('a client that stops reading is dropped, and the others miss nothing', asyn
 
 test('an oversized message closes the stream', async () => {
   const { socket, closed } = await server.listen(await server.farmer());
-  server.context.log.level = 'silent';
   socket.send('x'.repeat(2000));
   expect([1006, 1009]).toContain(await closed);
+});
+
+test('a stream that sends no token is closed after 15 seconds, and one that did stays', async () => {
+  const farmer = await server.farmer();
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
+  onTestFinished(() => void vi.useRealTimers());
+  const admitted = await server.listen(farmer);
+  const silent = new WebSocket(admitted.socket.url);
+  await once(silent, 'open');
+
+  vi.advanceTimersByTime(15_000);
+  expect((await once(silent, 'close'))[0]).toBe(1006);
+  expect(server.context.live.clientsOf(farmer.id)).toHaveLength(1);
+});
+
+test('an agent who loses the role stops hearing what agents hear', async () => {
+  const agent = await server.agent();
+  const { closed } = await server.listen(agent);
+  await server.operator.put('/operator/agents', { email: agent.email, granted: false });
+  expect(await closed).toBe(1005);
 });
 
 test('the twenty-first stream of an account ends its oldest', async () => {
