@@ -14,7 +14,7 @@ import * as z from 'zod';
 import { hashSecret, newSecret } from '../access/secrets';
 import type { Context } from '../context';
 import { type Api, API_PREFIX } from '../http/api';
-import { decodeCursor, encodeCursor } from '../http/cursor';
+import { fromOpaque, toOpaque } from '../http/opaque';
 import { notFound, Refusal } from '../http/refusal';
 import { createOidcClient } from './oidc';
 import { cookieOptions, sessionReply } from './session-reply';
@@ -72,7 +72,7 @@ export function socialRoutes(api: Api, context: Context): void {
       try {
         const { url, attempt } = await provider.begin();
         const options = { ...attemptCookie, maxAge: ATTEMPT_LIFE_SECONDS };
-        void reply.setCookie(ATTEMPT_COOKIE, encodeCursor({ ...query, ...attempt }), options);
+        void reply.setCookie(ATTEMPT_COOKIE, toOpaque({ ...query, ...attempt }), options);
         return reply.redirect(url);
       } catch (error) {
         return returnToApp(reply, query.target, failure(error));
@@ -85,7 +85,7 @@ export function socialRoutes(api: Api, context: Context): void {
     { config, schema: { summary: 'The redirect address to register with a provider', params } },
     async ({ params, cookies, url }, reply) => {
       const provider = clientOf(params.provider);
-      const attempt = decodeCursor(cookies[ATTEMPT_COOKIE], attemptSchema);
+      const attempt = fromOpaque(cookies[ATTEMPT_COOKIE] ?? '', attemptSchema);
       if (!attempt) return returnToApp(reply, 'web', { problem: 'social_failed' });
       void reply.clearCookie(ATTEMPT_COOKIE, attemptCookie);
       try {

@@ -1,20 +1,18 @@
 import type { Page } from '@cropprice/core/fields';
 import type * as z from 'zod';
+import { fromOpaque, toOpaque } from './opaque';
 import { Refusal } from './refusal';
 
-export const encodeCursor = (position: unknown): string =>
-  Buffer.from(JSON.stringify(position)).toString('base64url');
+export const encodeCursor = toOpaque;
 
 export function decodeCursor<Position>(
   cursor: string | undefined,
   schema: z.ZodType<Position>,
 ): Position | undefined {
   if (!cursor) return undefined;
-  try {
-    return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
-  } catch {
-    throw new Refusal(400, 'invalid_cursor');
-  }
+  const position = fromOpaque(cursor, schema);
+  if (position === undefined) throw new Refusal(400, 'invalid_cursor');
+  return position;
 }
 
 /** Cuts rows that were read with a limit of `size + 1`; the extra one says that more follow. */
