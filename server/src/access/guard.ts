@@ -1,5 +1,6 @@
 // Who may call what. Every route declares `config.access`; one that does not stops the start.
 import type { Role } from '@cropprice/core/accounts/schemas';
+import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
@@ -34,9 +35,12 @@ export function describeAccess(access: Access): string {
   return access === 'session' ? 'For anyone signed in.' : `For the roles: ${access.join(', ')}.`;
 }
 
-/** Signed-in people are limited one by one, so a village behind one address is not locked out. */
+/**
+ * Signed-in people are limited one by one, so a village behind one address is not locked out.
+ * The IPv6 addresses of one /64 count as one, since a single subscriber has them all.
+ */
 export const rateLimitKey = (request: FastifyRequest): string =>
-  (request.caller as Caller | undefined)?.id ?? request.ip;
+  (request.caller as Caller | undefined)?.id ?? normalizeIP(request.ip);
 
 /** The buyer that a caller on a `forBuyers` route speaks for. */
 export function buyerIdOf({ buyerId }: Caller): string {

@@ -78,6 +78,18 @@ test.each([
 });
 
 test.each([
+  ['PUT /farm', 'farmer', 'name', 120],
+  ['POST /offers', 'farmer', 'message', 1000],
+  ['POST /offers/:id/reject', 'buyer', 'reason', 1000],
+  ['POST /support/messages', 'farmer', 'text', 5000],
+])('%s takes text up to its limit', async (route, role, path, limit) => {
+  const faultsWith = async (length: number) =>
+    (await send(role, route, { [path]: 'é'.repeat(length) })).body.error?.fields;
+  expect(await faultsWith(limit + 1)).toMatchObject([{ path, code: 'too_long' }]);
+  expect(await faultsWith(limit)).toBeUndefined();
+});
+
+test.each([
   ['/sync', 'farmer', 8],
   ['/quotes', 'operator', 8],
   ['/desk/sheet/apply', 'buyer', 5],
@@ -94,10 +106,26 @@ test.each([
   sending.destroy();
 });
 
-test('an address that asks for too many codes locks out nobody who is signed in', async () => {
-  const limited = await startTestServer({ env: { SIGN_IN_LIMIT_PER_MINUTE: '1' } });
+test('the rates are those stated, unless set', async () => {
+  const limitOf = async (route: string) =>
+    (await sendSample(callers.farmer, route, samples[route])).headers.get('x-ratelimit-limit');
+  expect([await limitOf('GET /crops'), await limitOf('POST /auth/code')]).toEqual(['6000', '300']);
+});
+
+test('an address that asks for too many codes locks out no other, nor anyone signed in', async () => {
+  const env = { SIGN_IN_LIMIT_PER_MINUTE: '1', TRUST_PROXY: 'loopback' };
+  const limited = await startTestServer({ env });
   const farmer = await limited.farmer();
   await expect(limited.signIn()).rejects.toThrow('rate_limited');
-  const { refreshToken } = farmer;
+  const { refreshToken, email } = farmer;
   expect(await limited.anonymous.post('/auth/refresh', { refreshToken })).toHaveProperty('token');
+
+  const statuses = [];
+  for (const address of ['192.0.2.1', '2001:db8::1', '2001:db8::2', '2001:db8:0:1::1']) {
+    const headers = { 'x-forwarded-for': address };
+    statuses.push(
+      (await limited.anonymous.attempt('POST', '/auth/code', { email }, headers)).status,
+    );
+  }
+  expect(statuses).toEqual([200, 200, 429, 200]);
 });
