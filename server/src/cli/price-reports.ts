@@ -1,5 +1,5 @@
 // What the `prices` commands print.
-import { daysBetween } from '@cropprice/core/dates';
+import { type Day, daysBetween } from '@cropprice/core/dates';
 import type {
   ImportReport,
   PriceImport,
@@ -12,6 +12,9 @@ const MAX_SERIES_IN_REPORT = 30;
 
 const count = (value: number) => value.toLocaleString('en');
 const euros = (price: number | null) => price?.toFixed(2) ?? '—';
+/** `8 Mar 2026`, which shows at once a day and a month that were read the wrong way round. */
+const inWords = (day: Day) =>
+  new Date(day).toLocaleDateString('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
 const toMinute = (time: string) => `${time.slice(0, 10)} ${time.slice(11, 16)} UTC`;
 const nameOf = ({ market, cropType, name, grade }: SeriesName & { grade?: PriceGrade | null }) =>
   `${market} ${cropType} ${name}${grade ? ` (${grade})` : ''}`;
@@ -80,8 +83,8 @@ function seriesText({ series }: ImportReport): string {
     .map((one) => [
       nameOf(one),
       count(one.count),
-      one.firstDay,
-      one.lastDay,
+      inWords(one.firstDay),
+      inWords(one.lastDay),
       euros(one.low),
       euros(one.high),
       one.isNew ? 'new series' : '',

@@ -21,6 +21,7 @@ test('prices imported while the server is stopped are managed while it runs', as
   const weeks = file('weeks.csv', 'date;prix\n09/10/2022;352\n16/10/2022;180\n23/10/2022;342\n');
   const imported = await prices('import', weeks, ...rouenWheat);
   expect(imported.stdout).toContain('2 added, 0 corrected, 0 unchanged, 0 left out, 1 held back');
+  expect(imported.stdout).toMatch(/Rouen +3 +9 Oct 2022 +23 Oct 2022/);
   expect(imported.stdout).toContain('cropprice prices undo 1');
   expect(imported).toMatchObject({ exitCode: 0, stderr: '' });
 

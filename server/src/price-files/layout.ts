@@ -2,7 +2,7 @@
 // maturity or place. In both, other columns can say more about each row's series.
 import type { ImportOptions } from '@cropprice/core/prices/operator-schemas';
 import { fold } from '@cropprice/core/text';
-import { findColumns, headerKey, knownNames, placeOf } from '../table-files/columns';
+import { columnReader, findColumns, headerKey, knownNames, placeOf } from '../table-files/columns';
 import { readMonth } from '../table-files/date-cells';
 import { TableError } from '../table-files/errors';
 import type { HeaderScore, Row } from '../table-files/rows';
@@ -112,18 +112,9 @@ function widePriceColumns(header: Row, used: number[], options: ImportOptions): 
     if (options.stage && !fold(name).includes(fold(options.stage))) return [];
     const label = describe(name, expectsPlace);
     // A maturity that a spreadsheet has turned into some day must not go unnoticed.
-    if (!label && /^\d+\W\d+\W\d+$/.test(name)) readMonthAt(header, position);
+    if (!label && /^\d+\W\d+\W\d+$/.test(name)) columnReader(header, [position], readMonth)(header);
     return label ? [{ position, label }] : [];
   });
-}
-
-function readMonthAt(header: Row, position: number): void {
-  try {
-    readMonth(header.cells[position] ?? '');
-  } catch (error) {
-    if (!(error instanceof TableError)) throw error;
-    throw new TableError(error.code, placeOf(header, header, position));
-  }
 }
 
 export function findLayout({ header, sample: [second] }: Table, options: ImportOptions): Layout {

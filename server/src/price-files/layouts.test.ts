@@ -202,6 +202,8 @@ test.each([
   ],
   [`${good}02/23/2026,500`, frontColza, 'Add --date-format MM/DD/YYYY'],
   ['date,prix\n11/02/2026,500\n11/03/2026,501', frontColza, 'the day or the month first'],
+  ['date,prix,expiry\n08/03/2026,500,01/29/2027', frontColza, 'the day or the month first'],
+  ['As of 08/25/2026\ndate,prix\n08/03/2026,500', frontColza, 'the day or the month first'],
   [`${good},500`, frontColza, 'Line 3, column “date”: Required'],
   [
     `${good}2027-01-07,500`,

@@ -4,6 +4,7 @@ import { datedOn, type Moment } from '@cropprice/core/prices/moments';
 import type { ImportOptions } from '@cropprice/core/prices/operator-schemas';
 import { columnReader, placeOf } from '../table-files/columns';
 import { type DayOrder, readMoment } from '../table-files/date-cells';
+import { findMonthFirstDate } from '../table-files/day-order';
 import { TableError } from '../table-files/errors';
 import type { Row } from '../table-files/rows';
 import type { Table } from '../table-files/table';
@@ -31,9 +32,9 @@ function readKind(text: string): QuoteKind {
 
 /**
  * Dates are day first. When every one of them also reads month first, and they then lie closer
- * together, as 11/02 and 11/03 do, the operator has to say.
+ * together, as 11/02 and 11/03 do, or another cell's date is month first, the operator has to say.
  */
-function requireDayFirst({ header, sample }: Table, position: number): void {
+function requireDayFirst({ above, header, sample }: Table, position: number): void {
   const dates = sample.flatMap((row) => {
     const [text, first, second] = DAY_AND_MONTH.exec(row.cells[position] ?? '') ?? [];
     return text ? [{ row, parts: [Number(first), Number(second)] }] : [];
@@ -45,7 +46,10 @@ function requireDayFirst({ header, sample }: Table, position: number): void {
     const days = dates.map(({ row }) => read(row) ?? 0);
     return Math.max(...days) - Math.min(...days);
   }
-  if (span('month-first') < span('day-first')) {
+  if (
+    span('month-first') < span('day-first') ||
+    findMonthFirstDate([...above, header, ...sample])
+  ) {
     throw new TableError('date_order_unclear', placeOf(header, top.row, position));
   }
 }
