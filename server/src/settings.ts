@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { accessSync, constants, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
 import * as z from 'zod';
 import { OperatorError } from './operator-error';
@@ -7,6 +8,9 @@ import { OperatorError } from './operator-error';
 const count = (fallback: number) => z.coerce.number().int().positive().default(fallback);
 const url = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be an address such as ${example}` });
+
+const isProxyAddress = (entry: string) =>
+  ['loopback', 'linklocal', 'uniquelocal'].includes(entry) || isIP(entry.split('/')[0] ?? '') > 0;
 
 const providerSchema = z.object({
   id: z.string().regex(/^[a-z0-9-]+$/, 'must be lower-case letters, digits and hyphens'),
@@ -36,7 +40,13 @@ const environmentSchema = z
       .regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user:pass@host/name')
       .optional(),
     PUBLIC_URL: url(/^https?$/, 'https://prices.example.org').optional(),
-    TRUST_PROXY: z.string().optional(),
+    TRUST_PROXY: z
+      .string()
+      .refine(
+        (list) => list.split(',').every((entry) => isProxyAddress(entry.trim())),
+        'must be addresses such as loopback, 10.0.0.2 or 10.0.0.0/8, with commas between',
+      )
+      .optional(),
     SMTP_URL: url(/^smtps?$/, 'smtps://user:pass@mail.example.org').optional(),
     MAIL_FROM: z.string().optional(),
     OPERATOR_KEY: z.string().optional(),
@@ -62,7 +72,7 @@ export function readSettings(environment: NodeJS.ProcessEnv, { demo = false } = 
   }
   const env = parsed.data;
   const dataDir = resolve(env.DATA_DIR, demo ? 'demo' : '.');
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  createDataDir(dataDir);
   return {
     demo,
     port: env.PORT,
@@ -80,6 +90,15 @@ export function readSettings(environment: NodeJS.ProcessEnv, { demo = false } = 
     signInsPerMinute: env.SIGN_IN_LIMIT_PER_MINUTE,
     logLevel: env.LOG_LEVEL,
   };
+}
+
+function createDataDir(dataDir: string): void {
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    accessSync(dataDir, constants.R_OK | constants.X_OK);
+  } catch (error) {
+    throw new OperatorError(`DATA_DIR cannot be used: ${(error as Error).message}`);
+  }
 }
 
 function storedOperatorKey(dataDir: string): string {

@@ -1,12 +1,14 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import { sql } from 'drizzle-orm';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { apiClient } from '../../test/api-client';
 import { newDeal } from '../../test/offers';
 import { runCommand } from '../../test/server-process';
 import { createStorage } from '../../test/storage';
 import { createTestStorage, onPostgres, startTestServer } from '../../test/test-server';
+import { queryRows } from '../db/database';
 
 const rowsIn = (file) =>
   String(gunzipSync(readFileSync(file)))
@@ -16,6 +18,15 @@ const rowsIn = (file) =>
       JSON.parse(line.split('\t')[1]).map(({ epoch, ...row }) => JSON.stringify(row)),
     )
     .sort();
+
+const keysAndIndexes = ({ context }) =>
+  queryRows(
+    context.db,
+    sql`select indexdef from pg_indexes where schemaname = 'public'
+      union all select conname || pg_get_constraintdef(oid) from pg_constraint
+        where connamespace = 'public'::regnamespace and contype <> 'n'
+      order by 1`,
+  );
 
 // The backup always comes from the embedded database, so on PostgreSQL this is also the move.
 test('a backup restores whole into an empty database, and only there', async () => {
@@ -51,6 +62,7 @@ test('a backup restores whole into an empty database, and only there', async () 
 
   const copy = await startTestServer({ env: target.env });
   expect(Boolean(copy.context.settings.databaseUrl)).toBe(onPostgres());
+  expect(await keysAndIndexes(copy)).toEqual(expect.arrayContaining(await keysAndIndexes(source)));
   await runCommand(['backup', again], target.env);
   expect(rowsIn(again)).toEqual(rowsIn(file));
 
@@ -60,4 +72,13 @@ test('a backup restores whole into an empty database, and only there', async () 
   expect(
     await copy.operator.post('/quotes', { quotes: [{ ...quote, region: 'Moselle' }] }),
   ).toMatchObject({ added: 1 });
+});
+
+test('a folder with no database gives no backup', async () => {
+  const { env, remove } = await createStorage();
+  onTestFinished(remove);
+  expect(await runCommand(['backup', join(env.DATA_DIR, 'a.gz')], env)).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('holds no database'),
+  });
 });

@@ -1,12 +1,14 @@
-import { createReadStream, createWriteStream } from 'node:fs';
+import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
-import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import type { Command } from 'commander';
 import { OperatorError } from '../operator-error';
+import { embeddedFolder } from '../paths';
 import { readSettings } from '../settings';
 import { withOperatorApi } from './operator-api';
+
+const READ_BYTES = 2 ** 18;
 
 /** A missing folder, a full disk or a damaged archive is the operator's to mend. */
 function blameFile(file: string, error: unknown): never {
@@ -15,6 +17,11 @@ function blameFile(file: string, error: unknown): never {
 }
 
 async function backUp(file: string): Promise<void> {
+  // From the wrong folder, a command would create a database, and save that empty one.
+  const { databaseUrl, dataDir } = readSettings(process.env);
+  if (!databaseUrl && !existsSync(embeddedFolder(dataDir))) {
+    throw new OperatorError(`${dataDir} holds no database. Set DATA_DIR or DATABASE_URL.`);
+  }
   // Written aside, so that a failure never spoils an earlier backup of the same name.
   const draft = `${file}.partial`;
   try {
@@ -30,13 +37,19 @@ async function backUp(file: string): Promise<void> {
   console.log(`Backed up to ${file}.`);
 }
 
-// A generator, so that reading starts only once something takes the lines.
+/** Not by `readline`, which in later Nodes also breaks lines at a U+2028 in someone's note. */
 async function* linesOf(file: string): AsyncGenerator<string> {
-  const text = createGunzip();
+  const text = createGunzip({ chunkSize: READ_BYTES }).setEncoding('utf8');
   createReadStream(file)
     .on('error', (error) => text.destroy(error))
     .pipe(text);
-  yield* createInterface({ input: text });
+  let unfinished = '';
+  for await (const chunk of text as AsyncIterable<string>) {
+    const lines = chunk.split('\n');
+    lines[0] = unfinished + lines[0];
+    unfinished = lines.pop() ?? '';
+    yield* lines;
+  }
 }
 
 async function restore(file: string): Promise<void> {

@@ -4,7 +4,7 @@ import { type ImportReport, MAX_FILE_MEGABYTES } from '@cropprice/core/prices/op
 import { describeProblem } from '@cropprice/core/problems/index';
 import { Presets, SingleBar } from 'cli-progress';
 import { OperatorError } from '../operator-error';
-import { withOperatorApi } from './operator-api';
+import { CommandRefused, withOperatorApi } from './operator-api';
 
 export type Flags = Record<string, string | true>;
 
@@ -59,7 +59,7 @@ export async function uploadPrices(path: string, flags: Flags): Promise<ImportRe
       return (await response.json()) as ImportReport;
     });
   } catch (error) {
-    if (!(error instanceof OperatorError)) throw error;
+    if (!(error instanceof CommandRefused)) throw error;
     throw new OperatorError(`${path}: ${error.message}\nNothing was stored.`);
   } finally {
     bar.stop();

@@ -10,6 +10,7 @@ import { type Database, type Db, drizzleOptions } from './database';
 import { openListener } from './postgres-listener';
 
 const MIGRATION_LOCK = 7_265_001;
+const INSUFFICIENT_PRIVILEGE = '42501';
 
 async function migrateAlone(config: pg.ClientConfig): Promise<void> {
   const client = new pg.Client(config);
@@ -19,6 +20,10 @@ async function migrateAlone(config: pg.ClientConfig): Promise<void> {
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(drizzle(client, drizzleOptions), { migrationsFolder });
+  } catch (error) {
+    const cause = error instanceof Error && error.cause;
+    if (!(cause instanceof pg.DatabaseError && cause.code === INSUFFICIENT_PRIVILEGE)) throw error;
+    throw new OperatorError(`The user in DATABASE_URL must own the database: ${cause.message}`);
   } finally {
     await client.end();
   }
@@ -27,7 +32,9 @@ async function migrateAlone(config: pg.ClientConfig): Promise<void> {
 export async function openPostgres(connectionString: string, log: Logger): Promise<Database> {
   const config = {
     connectionString,
+    // A connection that died silently, as in a failover, would otherwise be noticed after two hours.
     keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
     connectionTimeoutMillis: 10_000,
     // Compiling a plan costs more than any of our queries takes.
     options: '-c timezone=UTC -c jit=off',
