@@ -65,13 +65,13 @@ export function DialogHost() {
               look="secondary"
               label={cancelLabel}
               onPress={() => answer(false)}
-              className="grow"
+              className="max-w-full grow"
             />
             <Button
               look={danger ? 'danger' : 'primary'}
               label={confirmLabel}
               onPress={() => answer(true)}
-              className="grow"
+              className="max-w-full grow"
             />
           </View>
         </View>

@@ -8,6 +8,7 @@ import { SectionCaption } from './Section';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useTextWidth } from './useTextWidth';
 
 export interface Option<Value> {
   value: Value;
@@ -34,6 +35,7 @@ interface Props<Value> {
 }
 
 const LONG_LIST = 12;
+const LABEL_WIDTH = 110;
 
 export function PickerSheet<Value>({
   title,
@@ -46,6 +48,7 @@ export function PickerSheet<Value>({
 }: Props<Value>) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const labelWidth = useTextWidth(LABEL_WIDTH);
   const shown = options.filter(({ label, detail = '' }) =>
     matchesQuery(`${label} ${detail}`, query),
   );
@@ -67,15 +70,17 @@ export function PickerSheet<Value>({
         className="min-h-[52px] flex-row items-center gap-3 py-1.5"
       >
         {item.picture}
-        <View className="flex-1">
-          <Text variant={item.value === value ? 'heading' : 'body'}>{item.label}</Text>
-          {!!item.detail && (
-            <Text variant="caption" color="muted">
-              {item.detail}
-            </Text>
-          )}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+          <View className="flex-1" style={{ minWidth: labelWidth }}>
+            <Text variant={item.value === value ? 'heading' : 'body'}>{item.label}</Text>
+            {!!item.detail && (
+              <Text variant="caption" color="muted">
+                {item.detail}
+              </Text>
+            )}
+          </View>
+          {item.aside}
         </View>
-        {item.aside}
         <View className="w-5">{item.value === value && <Icon name="check" color="teal" />}</View>
       </Touchable>
     </>

@@ -65,7 +65,7 @@ export function Plan({
   const { tranches, windowStart, windowEnd } = strategy;
   const sharesPct = tranches.map(({ sharePct }) => sharePct);
   const { storage, cash } = usePlanWarnings(useFarmLimits(crop), { sharesPct, windowEnd });
-  const warning = [storage, cash].filter(Boolean).join(' ');
+  const warning = [storage, cash].filter(Boolean).join('\n');
   return (
     <>
       <View className="flex-row items-center gap-2 pt-1">

@@ -19,7 +19,8 @@ export function StrategyTab({ crop }: { crop: Crop }) {
       <OfflineBanner />
       <QueryView query={useStrategy(crop.id)}>
         {(strategy) => (
-          <ScrollBody>
+          // Keyed, so that a new plan opens at its top.
+          <ScrollBody key={strategy?.id}>
             {strategy ? (
               <Plan crop={crop} strategy={strategy} onEdit={edit} />
             ) : (

@@ -80,9 +80,9 @@ function ShareFields({ limits, shares }: { limits: FarmLimits; shares?: number[]
           ))}
         </View>
       </Field>
-      <View className="flex-row flex-wrap gap-3">
+      <View className="-mx-1.5 flex-row flex-wrap gap-y-3">
         {typed.map((_, index) => (
-          <View key={`${index} of ${typed.length}`} className="max-w-[50%] grow basis-[40%]">
+          <View key={`${index} of ${typed.length}`} className="w-1/2 px-1.5">
             <NumberField
               control={control}
               name={`sharesPct.${index}`}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { type FieldValues, FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Header } from '../Header';
@@ -78,7 +78,11 @@ export function FormScreen<Values extends FieldValues, Output, Saved>(
       </FormBody>
       <OnKeyboard>
         <View className="gap-2 border-t border-line bg-page px-6 py-3">
-          {!!summary && <Banner tone="red" message={summary} />}
+          {!!summary && (
+            <ScrollView className="max-h-40 grow-0">
+              <Banner tone="red" message={summary} />
+            </ScrollView>
+          )}
           <Button
             label={saveLabel ?? t('save')}
             busy={busy}
