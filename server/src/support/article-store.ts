@@ -1,7 +1,7 @@
 import { languages } from '@cropprice/core/language';
 import { type ArticleInput, type HelpArticle, MAX_ARTICLES } from '@cropprice/core/support/schemas';
 import { eq } from 'drizzle-orm';
-import sanitizeHtml from 'sanitize-html';
+import type { IOptions } from 'sanitize-html';
 import type { Db } from '../db/database';
 import { namedId } from '../db/named-id';
 import { invalidField, Refusal } from '../http/refusal';
@@ -23,14 +23,16 @@ const builtIn = languages.flatMap((language) =>
 );
 
 // No picture or frame: showing an article must contact no other host.
-const allowedHtml: sanitizeHtml.IOptions = {
+const allowedHtml: IOptions = {
   allowedTags: 'p br h2 h3 ul ol li strong b em i a table thead tbody tr th td'.split(' '),
   allowedAttributes: { a: ['href'] },
   allowedSchemes: ['https', 'http', 'mailto', 'tel'],
 };
 
 /** Text without markup keeps its paragraphs and line breaks. */
-function toSafeHtml(typed: string): string {
+async function toSafeHtml(typed: string): Promise<string> {
+  // Loaded on first use: it would slow the start of every command.
+  const { default: sanitizeHtml } = await import('sanitize-html');
   const html = sanitizeHtml(typed, allowedHtml).trim();
   if (!html) throw invalidField('body', 'empty_article');
   if (/<(p|h\d|ul|ol|table)>/.test(html)) return html;
@@ -61,7 +63,7 @@ export async function saveArticle(
   input: ArticleInput,
   now: Date,
 ): Promise<HelpArticle> {
-  const article = { ...input, id, body: toSafeHtml(input.body) };
+  const article = { ...input, id, body: await toSafeHtml(input.body) };
   await store(tx, { ...article, publishedAt: now, deleted: false });
   if ((await listArticles(tx)).length > MAX_ARTICLES) {
     throw new Refusal(409, 'too_many_articles', { limit: MAX_ARTICLES });

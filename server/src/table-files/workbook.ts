@@ -1,5 +1,4 @@
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
-import readXlsxFile from 'read-excel-file/node';
 import { MEGABYTE } from './bytes';
 import { TableError } from './errors';
 import { addRow, type Row } from './rows';
@@ -56,6 +55,8 @@ function spannedCells(xml: string): number {
 const withErrorsAsText = (xml: string) => xml.replaceAll(' t="e"', ' t="str"');
 
 async function readSheets(bytes: Buffer, maxBytes: number) {
+  // Loaded on first use: it would slow the start of every command.
+  const { default: readXlsxFile } = await import('read-excel-file/node');
   try {
     const files = unpack(bytes, maxBytes);
     if (spannedCells(files.map(([, xml]) => xml).join('')) > maxBytes / BYTES_PER_CELL) {
