@@ -17,6 +17,11 @@ const cells = (...lines: [site: string, price: string][]) =>
     ...lines.map(([site, price]) => `Sorgho\t12/${year}\t${site}\t${price}\t31/10/${year}`),
   ].join('\n');
 
+async function choose(page, action: string) {
+  await button(page, /^Import(er)?, export/).click();
+  await page.getByRole('dialog').getByRole('button', { name: action }).click();
+}
+
 async function pickFile(page, name: string, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, /choisir un|choose a/i).click();
@@ -42,7 +47,7 @@ test('a buyer publishes, edits, closes and republishes a bid', async ({ server, 
   await page.getByRole('radio', { name: 'Base juillet' }).click();
   await expect(shown(page, /net price of 154\.19/)).toBeVisible();
   await button(page, 'Publish').click();
-  await expect(rows(page)).toContainText([/<b>x<\/b>.*150\.00\sbase\sjuillet.*154\.19/]);
+  await expect(rows(page)).toContainText([/154\.19.*<b>x<\/b>.*150\.00\sbase\sjuillet/]);
   await expectAccessible(page);
 
   await rows(page).click();
@@ -61,22 +66,40 @@ test('a buyer publishes, edits, closes and republishes a bid', async ({ server, 
   await expect(page.getByRole('tab', { name: 'Open (1)' })).toBeVisible();
 });
 
+test('on a slow network, the form stays until the list holds the bid', async ({ server, open }) => {
+  const page = await open(server, await server.buyer(), { serviceWorkers: 'block' });
+  await button(page, 'Publish a bid').click();
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route('**/desk/bids?*', (route) => released.then(() => route.continue()));
+
+  await field(page, 'Site').fill('Voves');
+  await field(page, 'Price').fill('200');
+  const published = page.waitForResponse('**/v1/bids');
+  await button(page, 'Publish').click();
+  await (await published).finished();
+  await expect(button(page, 'Publish')).toHaveAttribute('aria-busy', 'true');
+  await expect(shown(page, 'Bid published')).toHaveCount(0);
+  release();
+  await expect(rows(page)).toHaveCount(1);
+});
+
 test('pasted cells are previewed, corrected and published as one', async ({ server, open }) => {
   const buyer = await server.buyer();
   for (const site of ['A', 'B', 'C']) await buyer.post('/bids', { ...bid, site });
   const page = await open(server, buyer, desktop);
-  await button(page, 'Import').click();
+  await choose(page, 'Import a sheet');
 
-  await field(page, 'Paste cells').fill('Culture\tSite\nSorgho\tA');
+  await field(page, 'Or paste cells').fill('Culture\tSite\nSorgho\tA');
   await button(page, 'Preview').click();
   await expect(shown(page, 'Line 1: The header has no “Delivery” column')).toBeVisible();
 
-  await field(page, 'Paste cells').fill(cells(['A', '200'], ['B', '240'], ['D', '2O1']));
+  await field(page, 'Or paste cells').fill(cells(['A', '200'], ['B', '240'], ['D', '2O1']));
   await button(page, 'Preview').click();
-  await expect(shown(page, /^Line 4, column “Prix €\/t”, value “2O1”/)).toBeVisible();
+  await expect(shown(page, 'Line 4 · Prix €/t · “2O1”')).toBeVisible();
   await button(page, 'Correct the sheet').click();
 
-  await field(page, 'Paste cells').fill(cells(['A', '200'], ['B', '240'], ['D', '201']));
+  await field(page, 'Or paste cells').fill(cells(['A', '200'], ['B', '240'], ['D', '201']));
   await button(page, 'Preview').click();
   for (const text of ['1 new', '1 changed', '1 unchanged', '+20% from the last price, 200.00']) {
     await expect(shown(page, text)).toBeVisible();
@@ -107,7 +130,7 @@ test('a French Excel file is imported, exported, read back and closed', async ({
   const file = cells(...sites)
     .replaceAll('\t', ';')
     .replace('€', '\x80');
-  await button(page, 'Importer').click();
+  await choose(page, 'Importer un tableau');
   await pickFile(page, 'prix.csv', Buffer.from(file, 'latin1'));
   await button(page, 'Voir l’aperçu').click();
   await expect(shown(page, '300 nouveaux')).toBeVisible();
@@ -115,7 +138,7 @@ test('a French Excel file is imported, exported, read back and closed', async ({
   await expect(page.getByRole('tab', { name: 'En cours (300)' })).toBeVisible();
 
   const download = page.waitForEvent('download');
-  await button(page, 'Exporter').click();
+  await choose(page, 'Exporter en CSV');
   const exported = readFileSync(await (await download).path());
   expect(exported.toString()).toMatch(/^\ufeffCulture;Qualité;/);
 
@@ -125,13 +148,13 @@ test('a French Excel file is imported, exported, read back and closed', async ({
     await expect(shown(page, /Dépôt 1299/)).toBeVisible({ timeout: 500 });
   }).toPass();
 
-  await button(page, 'Importer').click();
+  await choose(page, 'Importer un tableau');
   await pickFile(page, 'export.csv', exported);
   await button(page, 'Voir l’aperçu').click();
   await expect(shown(page, '300 inchangés')).toBeVisible();
   await button(page, 'Publier').click();
 
-  await button(page, 'Tout fermer').click();
+  await choose(page, 'Fermer tous les prix');
   await button(page, 'Les fermer').click();
   await expect(button(page, 'Publier un prix')).toBeVisible();
 });

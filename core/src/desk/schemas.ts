@@ -76,6 +76,7 @@ const sheetFaultSchema = z.object({
   values: z.record(z.string(), z.union([z.string(), z.number()])),
   message: z.string(),
 });
+export type SheetFault = z.infer<typeof sheetFaultSchema>;
 
 export const sheetReportSchema = z.object({
   counts: z.object({

@@ -11,7 +11,7 @@ import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/i18n';
 import { Banner } from '@/ui/Banner';
 import { DateField } from '@/ui/form/DateField';
-import { campaignOptions, useCropOptions, useGradeOptions } from '@/ui/form/options';
+import { CampaignField, CropTypeField, GradeField } from '@/ui/form/harvest-fields';
 import { ChoiceField, PickerField } from '@/ui/form/PickerField';
 import { NumberField, TextField } from '@/ui/form/TextField';
 
@@ -84,23 +84,17 @@ function PriceFields({ form }: Props) {
 }
 
 export function BidFormFields({ form }: Props) {
-  const { t } = useTranslation(['desk', 'common']);
-  const { control, setValue } = form;
-  const [cropType, month, campaign, terms = 'depart'] = useWatch({
+  const { t } = useTranslation('desk');
+  const { control } = form;
+  const [cropType, month, terms = 'depart'] = useWatch({
     control,
-    name: ['cropType', 'deliveryMonth', 'campaign', 'terms'],
+    name: ['cropType', 'deliveryMonth', 'terms'],
   });
   const usualCampaign = campaignOfDelivery(cropType, month);
 
   return (
     <>
-      <PickerField
-        control={control}
-        name="cropType"
-        label={t('common:field.crop')}
-        options={useCropOptions()}
-        onPicked={(picked) => picked !== cropType && setValue('grade', 'standard')}
-      />
+      <CropTypeField />
       <PickerField
         control={control}
         name="deliveryMonth"
@@ -117,21 +111,8 @@ export function BidFormFields({ form }: Props) {
         options={deliveryTerms.map((value) => ({ value, label: t(`terms.${value}`) }))}
       />
       <DateField control={control} name="expiresAt" label={t('form.expiry')} />
-      <ChoiceField
-        control={control}
-        name="grade"
-        label={t('common:field.grade')}
-        options={useGradeOptions(cropType)}
-      />
-      <PickerField
-        control={control}
-        name="campaign"
-        label={t('common:field.campaign')}
-        options={[
-          { value: null, label: t('form.usualCampaign', { campaign: usualCampaign }) },
-          ...campaignOptions(campaign ?? undefined),
-        ]}
-      />
+      <GradeField />
+      <CampaignField unsetLabel={t('form.usualCampaign', { campaign: usualCampaign })} />
     </>
   );
 }

@@ -82,5 +82,10 @@ export function NewBidScreen() {
 }
 
 export function EditBidScreen({ bidId }: { bidId: string }) {
-  return <LoadedScreen query={useBidToEdit(bidId)}>{(bid) => <BidForm bid={bid} />}</LoadedScreen>;
+  const { t } = useTranslation('desk');
+  return (
+    <LoadedScreen title={t('form.edit')} query={useBidToEdit(bidId)}>
+      {(bid) => <BidForm bid={bid} />}
+    </LoadedScreen>
+  );
 }

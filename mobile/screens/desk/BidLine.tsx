@@ -9,8 +9,10 @@ import { useCropName } from '@/i18n/useCropName';
 import { CropPicture } from '@/ui/pictures/CropPicture';
 import { Text } from '@/ui/Text';
 
-/** From here on a bid fits on one line, like a table's row. */
+/** Widths at the usual text size: from here on a bid fits on one line, like a table's row. */
 const TABLE_WIDTH = 900;
+/** Below this, the picture would leave the words no room. */
+const PICTURE_WIDTH = 280;
 
 const unbroken = (text: string) => text.replace(/ /g, '\u00a0');
 
@@ -22,56 +24,92 @@ function useBidTexts(bid: Bid) {
   const isUsualCampaign = campaign === campaignOfDelivery(bid.cropType, deliveryMonth);
   const lastDay = format.shortDay(expiryDay(bid));
   const until = lastsWholeDay(bid) ? lastDay : `${lastDay}, ${format.time(bid.expiresAt)}`;
+  const what = [
+    cropName(bid),
+    unbroken(format.month(deliveryMonth)),
+    ...(isUsualCampaign ? [] : [campaign]),
+  ];
+  const when = [
+    bid.status === 'open' ? t('line.until', { until }) : t(`line.${bid.status}`),
+    ...(basePriceEurT === null
+      ? []
+      : [unbroken(t('line.base', { price: format.price(basePriceEurT) }))]),
+  ];
   return {
-    what: [
-      cropName(bid),
-      unbroken(format.month(deliveryMonth)),
-      ...(isUsualCampaign ? [] : [campaign]),
-    ],
-    where: [bid.site, t(`terms.${bid.terms}`)],
-    when: [
-      bid.status === 'open' ? t('line.until', { until }) : t(`line.${bid.status}`),
-      ...(basePriceEurT === null
-        ? []
-        : [unbroken(t('line.base', { price: format.price(basePriceEurT) }))]),
-    ],
+    what: what.join(' · '),
+    where: `${bid.site} · ${t(`terms.${bid.terms}`)}`,
+    when: when.join(' · '),
+    net: format.price(bid.netPriceEurT),
     sum: deduction ? `${format.price(bid.priceEurT)} − ${format.price(deduction)}` : '€/t',
   };
 }
+type BidTexts = ReturnType<typeof useBidTexts>;
 
-/** One bid, in the buyer's list or a sheet's preview. Children are remarks about it. */
-export function BidLine({ bid, children }: PropsWithChildren<{ bid: Bid }>) {
-  const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
-  const { what, where, when, sum } = useBidTexts(bid);
-  const isTable = width / fontScale >= TABLE_WIDTH && !children;
-  const column = isTable ? 'flex-1' : '';
-
+function AsColumns({ what, where, when, net, sum }: BidTexts) {
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-3 border-b border-line py-2.5">
-      <CropPicture cropType={bid.cropType} size={36} />
-      <View className={`min-w-36 flex-1 ${isTable ? 'flex-row items-center gap-4' : 'gap-0.5'}`}>
-        <Text variant="label" className={column}>
-          {what.join(' · ')}
-        </Text>
-        <Text variant="small" color="body" className={column}>
-          {where.join(' · ')}
-        </Text>
-        <Text variant={isTable ? 'small' : 'caption'} color="muted" className={column}>
-          {when.join(' · ')}
-        </Text>
-      </View>
-      <View className={`items-end ${isTable ? 'min-w-32' : ''}`}>
+    <View className="flex-row items-center gap-4">
+      <Text variant="label" className="flex-1">
+        {what}
+      </Text>
+      <Text variant="small" color="body" className="flex-1">
+        {where}
+      </Text>
+      <Text variant="small" color="muted" className="flex-1">
+        {when}
+      </Text>
+      <View className="min-w-28 items-end">
         <Text variant="title" tabular>
-          {format.price(bid.netPriceEurT)}
+          {net}
         </Text>
         <Text variant="caption" color="muted" tabular>
           {sum}
         </Text>
       </View>
-      {children && (
-        <View className="w-full flex-row flex-wrap gap-1.5 pl-12 pt-1.5">{children}</View>
-      )}
+    </View>
+  );
+}
+
+function AsLines({ what, where, when, net, sum }: BidTexts) {
+  const line = 'flex-row flex-wrap items-baseline justify-end gap-x-2';
+  return (
+    <>
+      <View className={line}>
+        <Text variant="label" className="min-w-44 flex-1">
+          {what}
+        </Text>
+        <Text variant="title" tabular>
+          {net}
+        </Text>
+      </View>
+      <View className={line}>
+        <Text variant="small" color="body" className="min-w-40 flex-1">
+          {where}
+        </Text>
+        <Text variant="caption" color="muted" tabular>
+          {sum}
+        </Text>
+      </View>
+      <Text variant="caption" color="muted">
+        {when}
+      </Text>
+    </>
+  );
+}
+
+/** One bid, in the buyer's list or a sheet's preview. Children are remarks about it. */
+export function BidLine({ bid, children }: PropsWithChildren<{ bid: Bid }>) {
+  const { width, fontScale } = useWindowDimensions();
+  const texts = useBidTexts(bid);
+  const room = width / fontScale;
+  const isTable = room >= TABLE_WIDTH && !children;
+
+  return (
+    <View className={`flex-row gap-3 border-b border-line py-2.5 ${isTable ? 'items-center' : ''}`}>
+      {room >= PICTURE_WIDTH && <CropPicture cropType={bid.cropType} size={36} />}
+      <View className="flex-1 gap-0.5">
+        {isTable ? <AsColumns {...texts} /> : <AsLines {...texts} />}
+        {children && <View className="flex-row flex-wrap gap-1.5 pt-1">{children}</View>}
+      </View>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { DeskScreen } from './DeskScreen';
 import { deskRoutes } from './routes';
@@ -21,6 +21,13 @@ jest.mock('@/services/share-file', () => ({ shareCsv: jest.fn() }));
 const press = async (text: string) => fireEvent.press(await screen.findByText(text));
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function choose(action: string) {
+  fireEvent.press(await screen.findByRole('button', { name: 'Import, export or close' }));
+  await press(action);
+}
+
+const storedBids = async (buyer) => (await act(() => buyer.get('/desk/bids'))).items;
 
 async function openDesk(...bids) {
   const buyer = await server.buyer();
@@ -55,35 +62,33 @@ test('a bad value gets its message and stays typed; once corrected, the bid is l
 
 test('pasted cells show their faults, and are kept for correction', async () => {
   const buyer = await openDesk();
-  await press('Import');
-  await type('Paste cells', sheet('2160'));
+  await press('Import a sheet');
+  await type('Or paste cells', sheet('2160'));
   await press('Preview');
-  expect(await screen.findByText(/^Line 2, column “Prix”, value “2160”/)).toBeOnTheScreen();
+  expect(await screen.findByText('Line 2 · Prix · “2160”')).toBeOnTheScreen();
   await press('Correct the sheet');
   expect(await screen.findByDisplayValue(/2160/)).toBeOnTheScreen();
-  expect((await buyer.get('/desk/bids')).items).toEqual([]);
+  expect(await storedBids(buyer)).toEqual([]);
 });
 
 test('a picked file is sent as its bytes, previewed and published', async () => {
   const buyer = await openDesk();
   getDocumentAsync.mockResolvedValue({ assets: [{ name: 'prix.csv', uri: 'file:///prix.csv' }] });
-  await press('Import');
-  await press('Or choose a CSV or xlsx file');
+  await press('Import a sheet');
+  await press('Choose a file');
   await screen.findByText('prix.csv');
   await press('Preview');
   await screen.findByText('1 new');
   await press('Publish');
   expect(await screen.findByText('Open (1)')).toBeOnTheScreen();
-  expect((await buyer.get('/desk/bids')).items).toMatchObject([
-    { site: 'Châteaudun', netPriceEurT: 210 },
-  ]);
+  expect(await storedBids(buyer)).toMatchObject([{ site: 'Châteaudun', netPriceEurT: 210 }]);
 });
 
 test('the bids are exported, and all closed after a question', async () => {
   await openDesk(sorghum);
   await screen.findByText('Open (1)');
-  await press('Export');
-  await press('Close all');
+  await choose('Export as CSV');
+  await choose('Close all bids');
   await press('Close them all');
   expect(await screen.findByText('Publish a bid')).toBeOnTheScreen();
   expect(shareCsv).toHaveBeenCalledWith(

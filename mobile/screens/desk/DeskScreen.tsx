@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BidLine } from './BidLine';
-import { DeskActions } from './DeskActions';
+import { DeskMenu } from './DeskMenu';
 import { type DeskFilters, useDeskBids } from './queries';
 import { useBuyerNavigation } from '@/app/navigation';
 import { errorText } from '@/i18n/problems';
@@ -44,6 +44,11 @@ function NoBids({ status, cropType }: DeskFilters) {
   return (
     <EmptyState picture="bids" message={t('empty.open')}>
       <Button label={t('empty.publish')} onPress={() => navigation.navigate('NewBid')} />
+      <Button
+        look="secondary"
+        label={t('sheet.title')}
+        onPress={() => navigation.navigate('ImportSheet')}
+      />
     </EmptyState>
   );
 }
@@ -79,26 +84,27 @@ export function DeskScreen() {
   const refresher = useRefresh(query.refetch);
   const bids = query.data?.pages.flatMap(({ items }) => items) ?? [];
   const openCount = useDeskBids({ status: 'open' }).data?.pages[0]?.openCount ?? 0;
-  const invitesFirstBid = bids.length === 0 && filters.status === 'open' && !filters.cropType;
+  const hasNothingToFilter = bids.length === 0 && !filters.cropType;
+  const invitesFirstBid = hasNothingToFilter && filters.status === 'open';
 
-  const header = (
-    <>
-      <DeskActions openCount={openCount} />
-      {!invitesFirstBid && (
-        <CropFilter
-          value={filters.cropType}
-          onChange={(cropType) => setFilters({ ...filters, cropType })}
-        />
-      )}
+  const header = hasNothingToFilter ? null : (
+    <View className="pt-2">
+      <CropFilter
+        value={filters.cropType}
+        onChange={(cropType) => setFilters({ ...filters, cropType })}
+      />
       <View className="px-4 py-0.5">
         <DemoChip />
       </View>
-    </>
+    </View>
   );
 
   return (
     <Screen wide>
-      <HomeHeader subtitle={t('title')}>{refresher.button}</HomeHeader>
+      <HomeHeader subtitle={t('title')}>
+        {refresher.button}
+        <DeskMenu openCount={openCount} />
+      </HomeHeader>
       <OfflineBanner pricesAt={query.dataUpdatedAt} />
       <Tabs
         tabs={[
@@ -120,7 +126,7 @@ export function DeskScreen() {
         onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refresher.control}
-        contentContainerStyle={{ paddingBottom: LIST_END_SPACE }}
+        contentContainerStyle={{ paddingBottom: invitesFirstBid ? 0 : LIST_END_SPACE }}
       />
       {!invitesFirstBid && (
         <AddButton label={t('form.new')} onPress={() => navigation.navigate('NewBid')} />

@@ -1,5 +1,5 @@
 import type { Day } from '@cropprice/core/dates';
-import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type PickedSheet, pickSheet } from './pick-sheet';
@@ -14,33 +14,41 @@ import { showError } from '@/ui/Toast';
 
 export interface SheetValues {
   pasted: string;
-  /** Its name. A file takes the place of pasted cells. */
-  file: string | null;
+  /** Takes the place of pasted cells. */
+  file: PickedSheet | null;
   expiresAt: Day | null;
 }
 
-interface Props {
-  form: UseFormReturn<SheetValues>;
-  onFile: (file: PickedSheet | null) => void;
-}
-
-export function SheetInput({ form: { control }, onFile }: Props) {
+export function SheetInput() {
   const { t } = useTranslation('desk');
-  const file = useWatch({ control, name: 'file' });
-  const pick = () => pickSheet().then((picked) => picked && onFile(picked), showError);
+  const { control, clearErrors } = useFormContext<SheetValues>();
+  const { value: file, onChange: setFile } = useController({ control, name: 'file' }).field;
+
+  async function pick() {
+    const picked = await pickSheet().catch(showError);
+    if (!picked) return;
+    setFile(picked);
+    clearErrors();
+  }
 
   return (
     <>
       <Text variant="small" color="muted">
         {t('sheet.columns')}
       </Text>
+      <Button
+        look="secondary"
+        icon="upload"
+        label={t(file ? 'sheet.otherFile' : 'sheet.pickFile')}
+        onPress={pick}
+      />
       {file ? (
         <Card className="flex-row items-center gap-3 !py-2">
           <Icon name="file-text" color="teal" />
           <View className="flex-1">
-            <Text variant="label">{file}</Text>
+            <Text variant="label">{file.name}</Text>
           </View>
-          <IconButton icon="x" label={t('sheet.removeFile')} onPress={() => onFile(null)} />
+          <IconButton icon="x" label={t('sheet.removeFile')} onPress={() => setFile(null)} />
         </Card>
       ) : (
         <TextField
@@ -54,12 +62,6 @@ export function SheetInput({ form: { control }, onFile }: Props) {
           autoCorrect={false}
         />
       )}
-      <Button
-        look="secondary"
-        icon="upload"
-        label={t(file ? 'sheet.otherFile' : 'sheet.pickFile')}
-        onPress={pick}
-      />
       <DateField
         control={control}
         name="expiresAt"

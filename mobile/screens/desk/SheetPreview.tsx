@@ -1,11 +1,8 @@
-import type { SheetReport, SheetRow } from '@cropprice/core/desk/schemas';
-import { describeFileProblem } from '@cropprice/core/file-problem';
+import type { SheetReport } from '@cropprice/core/desk/schemas';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BidLine } from './BidLine';
-import { useFormat } from '@/i18n/format';
-import { useLanguage } from '@/i18n/i18n';
+import { FaultLine, PriceLine, sheetTones } from './SheetLines';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
@@ -15,39 +12,6 @@ import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 
 const SHOWN_AT_ONCE = 30;
-const countTones = {
-  faults: 'red',
-  unusual: 'amber',
-  new: 'green',
-  changed: 'blue',
-  unchanged: 'neutral',
-} as const;
-
-function PreviewRow({ row: { line, change, bid, formerNetEurT, unusual } }: { row: SheetRow }) {
-  const { t } = useTranslation('desk');
-  const format = useFormat();
-  const isRepriced = formerNetEurT !== null && formerNetEurT !== bid.netPriceEurT;
-  const remarks = [
-    t('sheet.line', { line }),
-    t(`change.${change}`),
-    ...(isRepriced ? [t('sheet.was', { net: format.price(formerNetEurT) })] : []),
-  ];
-  return (
-    <BidLine bid={bid}>
-      <Chip tone={countTones[change]} label={remarks.join(' · ')} />
-      {unusual && (
-        <Chip
-          tone="amber"
-          icon="alert-triangle"
-          label={t(`unusual.${unusual.against}`, {
-            gap: `${unusual.gapPct > 0 ? '+' : ''}${format.percent(unusual.gapPct)}`,
-            price: format.price(unusual.referenceEurT),
-          })}
-        />
-      )}
-    </BidLine>
-  );
-}
 
 interface SectionProps<Item> {
   title: string;
@@ -86,14 +50,15 @@ interface Props {
 
 export function SheetPreview({ report, closeMissing, onCloseMissing }: Props) {
   const { t } = useTranslation('desk');
-  const language = useLanguage();
   const { counts, rows, faults, ignored } = report;
-  const counted = (Object.keys(countTones) as (keyof typeof countTones)[]).filter(
+  const counted = (Object.keys(sheetTones) as (keyof typeof sheetTones)[]).filter(
     (name) => counts[name] > 0,
   );
   const leftOut = (['columns', 'lines', 'sheets'] as const)
     .filter((kind) => ignored[kind].length > 0)
-    .map((kind) => t(`ignored.${kind}`, { list: ignored[kind].join(', ') }));
+    .map((kind) =>
+      t(`ignored.${kind}`, { count: ignored[kind].length, list: ignored[kind].join(', ') }),
+    );
   const closeLabel = t('sheet.closeMissing', { count: counts.missing });
 
   return (
@@ -102,7 +67,7 @@ export function SheetPreview({ report, closeMissing, onCloseMissing }: Props) {
         {counted.map((name) => (
           <Chip
             key={name}
-            tone={countTones[name]}
+            tone={sheetTones[name]}
             label={t(`count.${name}`, { count: counts[name] })}
           />
         ))}
@@ -118,18 +83,14 @@ export function SheetPreview({ report, closeMissing, onCloseMissing }: Props) {
         </View>
       )}
       <Section title={t('sheet.faults')} items={faults} total={counts.faults}>
-        {({ code, values }, index) => (
-          <Text key={index} variant="small" color="red" className="border-b border-line py-2">
-            {describeFileProblem(code, language, values)}
-          </Text>
-        )}
+        {(fault, index) => <FaultLine key={index} fault={fault} />}
       </Section>
       <Section
         title={t('sheet.rows')}
         items={rows}
         total={counts.new + counts.changed + counts.unchanged}
       >
-        {(row) => <PreviewRow key={row.bid.id} row={row} />}
+        {(row) => <PriceLine key={row.bid.id} row={row} />}
       </Section>
     </>
   );

@@ -33,9 +33,10 @@ export const useBidToEdit = (bidId: string) =>
     meta: { keepOffline: false },
   });
 
+/** Waits for the list, which on a slow network would show the old prices under “published”. */
 async function thenRefresh<Reply>(write: Promise<Reply>): Promise<Reply> {
   const reply = await write;
-  void refresh('desk');
+  await refresh('desk');
   return reply;
 }
 
@@ -50,7 +51,7 @@ export async function exportBids(language: Language): Promise<void> {
 }
 
 /** Pasted cells, or a file's bytes. */
-export type SheetContent = string | ArrayBuffer;
+type SheetContent = string | ArrayBuffer;
 
 const sendSheet = (step: string, content: SheetContent, params: Partial<SheetOptions>) =>
   api.post<SheetReport>(`/desk/sheet/${step}`, content, {

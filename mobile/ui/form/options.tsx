@@ -1,5 +1,4 @@
-import { addCampaigns, currentCampaign } from '@cropprice/core/campaign';
-import { type CropType, cropTypes, gradesOf } from '@cropprice/core/crop-types';
+import { cropTypes } from '@cropprice/core/crop-types';
 import { departments } from '@cropprice/core/departments';
 import { useTranslation } from 'react-i18next';
 import { CropPicture } from '../pictures/CropPicture';
@@ -17,17 +16,4 @@ export function useCropOptions() {
     label: t(`crop.${value}`),
     picture: <CropPicture cropType={value} size={34} />,
   }));
-}
-
-export function useGradeOptions(cropType: CropType) {
-  const { t } = useTranslation();
-  return gradesOf(cropType).map((value) => ({ value, label: t(`grade.${value}`) }));
-}
-
-/** Last campaign to two ahead, and `stored` even when it is outside them. */
-export function campaignOptions(stored?: string) {
-  const nearby = [-1, 0, 1, 2].map((years) => addCampaigns(currentCampaign(new Date()), years));
-  return [...new Set(stored ? [stored, ...nearby] : nearby)]
-    .sort()
-    .map((value) => ({ value, label: value }));
 }

@@ -1,15 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { closeAllBids, exportBids } from './queries';
 import { useBuyerNavigation } from '@/app/navigation';
 import { useLanguage } from '@/i18n/i18n';
-import { Button } from '@/ui/Button';
+import { ActionMenu } from '@/ui/ActionMenu';
 import { confirm } from '@/ui/Dialog';
 import { showError, showToast } from '@/ui/Toast';
 
 /** What can be done to all the bids at once. */
-export function DeskActions({ openCount }: { openCount: number }) {
+export function DeskMenu({ openCount }: { openCount: number }) {
   const { t } = useTranslation('desk');
   const navigation = useBuyerNavigation();
   const language = useLanguage();
@@ -30,24 +29,29 @@ export function DeskActions({ openCount }: { openCount: number }) {
     if (confirmed) closing.mutate();
   }
 
-  const shared = { look: 'secondary', className: 'grow !px-2' } as const;
   return (
-    <View className="max-w-md flex-row flex-wrap gap-1.5 px-4 pb-1 pt-3">
-      <Button {...shared} label={t('import')} onPress={() => navigation.navigate('ImportSheet')} />
-      <Button
-        {...shared}
-        label={t('export')}
-        disabled={openCount === 0}
-        busy={exporting.isPending}
-        onPress={() => exporting.mutate(language)}
-      />
-      <Button
-        {...shared}
-        label={t('closeAll.button')}
-        disabled={openCount === 0}
-        busy={closing.isPending}
-        onPress={closeAll}
-      />
-    </View>
+    <ActionMenu
+      label={t('menu')}
+      title={t('title')}
+      busy={exporting.isPending || closing.isPending}
+      actions={[
+        {
+          icon: 'upload',
+          label: t('sheet.title'),
+          onPress: () => navigation.navigate('ImportSheet'),
+        },
+        openCount > 0 && {
+          icon: 'download',
+          label: t('export'),
+          onPress: () => exporting.mutate(language),
+        },
+        openCount > 0 && {
+          icon: 'x-circle',
+          label: t('closeAll.button'),
+          danger: true,
+          onPress: closeAll,
+        },
+      ]}
+    />
   );
 }
