@@ -5,7 +5,7 @@ import { languages } from '../language';
 import { problem } from '../problems/index';
 
 export const MAX_ARTICLES = 300;
-export const MAX_ARTICLE_LENGTH = 20_000;
+const MAX_ARTICLE_LENGTH = 20_000;
 export const MAX_TAGS = 20;
 export const MAX_MESSAGE_LENGTH = 5000;
 export const MAX_MESSAGES_PER_HOUR = 60;

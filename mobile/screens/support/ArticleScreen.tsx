@@ -2,7 +2,7 @@ import type { HelpArticle } from '@cropprice/core/support/schemas';
 import RenderHtml, { type MixedStyleRecord } from '@native-html/render';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { WebView } from 'react-native-webview';
+import { tableRenderers } from './article-tables';
 import { useArticle } from './queries';
 import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
@@ -21,13 +21,19 @@ const heading = {
   marginBottom: 0,
 };
 const block = { marginTop: 6, marginBottom: 6 };
+const cell = { ...textStyles.small, padding: 8, paddingLeft: 0 };
 
 const fontNames = Object.values(fonts);
-const baseStyle = { ...textStyles.body, lineHeight: 24, color: colors.body };
+const baseStyle = { ...textStyles.body, color: colors.body };
 const tagsStyles: MixedStyleRecord<string> = {
   p: block,
   ul: block,
   ol: block,
+  li: { paddingLeft: 6, marginBottom: 4 },
+  table: block,
+  tr: { borderBottomWidth: 1, borderColor: colors.line },
+  th: { ...cell, ...strong },
+  td: cell,
   h2: heading,
   h3: heading,
   strong,
@@ -51,7 +57,7 @@ function Article({ title, body }: HelpArticle) {
           systemFonts={fontNames}
           baseStyle={baseStyle}
           tagsStyles={tagsStyles}
-          WebView={WebView}
+          renderers={tableRenderers}
         />
       </ScrollBody>
     </Screen>
@@ -62,7 +68,7 @@ export default function ArticleScreen({ articleId }: { articleId: string }) {
   const { t } = useTranslation('support');
   const gone = <EmptyState picture="search" message={t('articleGone')} />;
   return (
-    <LoadedScreen query={useArticle(articleId)} missing={gone}>
+    <LoadedScreen title={t('title')} query={useArticle(articleId)} missing={gone}>
       {(article) => article && <Article {...article} />}
     </LoadedScreen>
   );

@@ -9,6 +9,7 @@ import { useProfile } from '@/store/store';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { AboveKeyboard } from '@/ui/phone-input';
+import { RowsPlaceholder } from '@/ui/placeholders/RowsPlaceholder';
 import { QueryView } from '@/ui/QueryView';
 import { Text } from '@/ui/Text';
 
@@ -22,7 +23,8 @@ function Bubble({ fromRole, text, createdAt }: SupportMessage) {
     >
       <Text selectable>{text}</Text>
       <Text variant="caption" color="muted">
-        {`${t(`role.${fromRole}`)} · ${format.moment(createdAt)}`}
+        {!onOwnSide && `${t(`role.${fromRole}`)} · `}
+        {format.moment(createdAt)}
       </Text>
     </View>
   );
@@ -52,7 +54,7 @@ export function Conversation({ userId }: { userId?: string }) {
         {messages.hasNextPage && (
           <Button look="link" label={t('thread.earlier')} onPress={messages.loadMore} />
         )}
-        <QueryView query={messages}>
+        <QueryView query={messages} placeholder={<RowsPlaceholder />}>
           {(newestFirst) =>
             newestFirst.length === 0 ? (
               <EmptyState picture="messages" message={t('thread.empty')} />

@@ -1,4 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'expo-crypto';
+import ArticleScreen from './ArticleScreen';
 import { HelpScreen } from './HelpScreen';
 import { helpRoutes } from './routes';
 import { renderScreen, server } from '@/test/render';
@@ -15,4 +17,17 @@ test('a search without accents finds an article, whose body is drawn', async () 
 
   fireEvent.press(screen.getByText('Lire le graphique du marché'));
   expect(await screen.findByText(/le maïs et le colza/)).toBeOnTheScreen();
+});
+
+test('a table goes to a web view that can load nothing, and takes its measured height', async () => {
+  const [agent, articleId] = [await server.agent(), randomUUID()];
+  const body = '<p>Limits</p><table><tr><td>&lt;b&gt; 15<br>max</td></tr></table>';
+  await agent.put(`/help/articles/${articleId}`, { language: 'en', title: 'Moisture', body });
+  await renderScreen(<ArticleScreen articleId={articleId} />, { as: agent });
+
+  const table = await screen.findByTestId('article-table');
+  expect(table.props.source.html).toContain("default-src 'none'");
+  expect(table.props.source.html).toContain('<td>&#x3C;b&#x3E; 15<br>max</td>');
+  fireEvent(table, 'message', { nativeEvent: { data: '72' } });
+  expect(screen.getByTestId('article-table')).toHaveStyle({ height: 72 });
 });

@@ -51,7 +51,8 @@ export function HelpScreen() {
       <View className="px-6 pb-2">
         <SearchField label={t('search')} value={typed} onChange={setTyped} />
       </View>
-      <ScrollBody contentContainerClassName="gap-5 px-6 pb-8">
+      {/* A new search starts at the top, where its best match is. */}
+      <ScrollBody key={query} contentContainerClassName="gap-5 px-6 pb-8">
         {!isAgent && (
           <MenuRow
             icon="message-circle"

@@ -1,17 +1,25 @@
 import { languages } from '@cropprice/core/language';
 import { problem } from '@cropprice/core/problems/index';
-import { articleInput, type HelpArticle, tagsField } from '@cropprice/core/support/schemas';
+import {
+  articleInput,
+  type ArticleInput,
+  type HelpArticle,
+  tagsField,
+} from '@cropprice/core/support/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { deleteArticle, publishArticle, useArticle } from '../queries';
+import { useAgentNavigation } from '@/app/navigation';
 import { languageNames, useLanguage } from '@/i18n/i18n';
 import { DeleteButton } from '@/ui/form/DeleteButton';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { ChoiceField } from '@/ui/form/PickerField';
 import { TextField } from '@/ui/form/TextField';
+import { IconButton } from '@/ui/IconButton';
 import { LoadedScreen } from '@/ui/LoadedScreen';
+import { showToast } from '@/ui/Toast';
 
 const schema = articleInput.extend({
   tags: z
@@ -24,6 +32,7 @@ const languageOptions = languages.map((value) => ({ value, label: languageNames[
 
 function ArticleForm({ articleId, article }: { articleId: string; article: HelpArticle | null }) {
   const { t } = useTranslation(['support', 'common']);
+  const navigation = useAgentNavigation();
   const language = useLanguage();
   const form = useForm({
     resolver: zodResolver(schema),
@@ -36,12 +45,19 @@ function ArticleForm({ articleId, article }: { articleId: string; article: HelpA
     },
   });
   const { control } = form;
+  const view = () => navigation.navigate('Article', { articleId });
+
+  async function publish(input: ArticleInput) {
+    await publishArticle(articleId, input);
+    showToast(t('console.published'));
+  }
 
   return (
     <FormScreen
       title={t(article ? 'console.editArticle' : 'console.newArticle')}
       form={form}
-      save={(values) => publishArticle(articleId, values)}
+      save={publish}
+      action={article && <IconButton icon="eye" label={t('console.view')} onPress={view} />}
       saveLabel={t('console.publish')}
       needsConnection
       footer={(close) =>
@@ -82,8 +98,9 @@ function ArticleForm({ articleId, article }: { articleId: string; article: HelpA
 
 /** An id that no article has yet starts a new one. */
 export function ArticleEditorScreen({ articleId }: { articleId: string }) {
+  const { t } = useTranslation('support');
   return (
-    <LoadedScreen query={useArticle(articleId)}>
+    <LoadedScreen title={t('console.articles')} query={useArticle(articleId)}>
       {(article) => <ArticleForm articleId={articleId} article={article} />}
     </LoadedScreen>
   );

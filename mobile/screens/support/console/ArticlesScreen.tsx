@@ -1,35 +1,45 @@
+import { languages } from '@cropprice/core/language';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useArticles } from '../queries';
 import { useAgentNavigation } from '@/app/navigation';
+import { languageNames, useLanguage } from '@/i18n/i18n';
 import { Header } from '@/ui/Header';
 import { AddButton } from '@/ui/IconButton';
 import { MenuRow } from '@/ui/MenuRow';
+import { OfflineBanner } from '@/ui/OfflineBanner';
+import { RowsPlaceholder } from '@/ui/placeholders/RowsPlaceholder';
 import { QueryView } from '@/ui/QueryView';
 import { Screen, ScrollBody } from '@/ui/Screen';
+import { SectionCaption } from '@/ui/Section';
 
 export function ArticlesScreen() {
   const { t } = useTranslation('support');
   const navigation = useAgentNavigation();
+  const own = useLanguage();
+  const ownFirst = [own, ...languages.filter((language) => language !== own)];
   const edit = (articleId: string) => navigation.navigate('ArticleEditor', { articleId });
   return (
     <Screen>
       <Header title={t('console.articles')} back={false} />
-      <QueryView query={useArticles()}>
-        {(articles) => (
-          <ScrollBody contentContainerClassName="px-6 pb-24">
-            {articles.map(({ id, title, language }) => (
-              <MenuRow
-                key={id}
-                icon="file-text"
-                label={title}
-                value={language.toUpperCase()}
-                onPress={() => edit(id)}
-              />
-            ))}
-          </ScrollBody>
-        )}
-      </QueryView>
+      <OfflineBanner />
+      <ScrollBody contentContainerClassName="grow gap-5 px-6 pb-24">
+        <QueryView query={useArticles()} placeholder={<RowsPlaceholder />}>
+          {(articles) =>
+            ownFirst.map((language) => (
+              <View key={language}>
+                <SectionCaption title={languageNames[language]} />
+                {articles
+                  .filter((article) => article.language === language)
+                  .map(({ id, title }) => (
+                    <MenuRow key={id} icon="file-text" label={title} onPress={() => edit(id)} />
+                  ))}
+              </View>
+            ))
+          }
+        </QueryView>
+      </ScrollBody>
       <AddButton label={t('console.newArticle')} onPress={() => edit(randomUUID())} />
     </Screen>
   );

@@ -21,8 +21,8 @@ function ThreadCard({ userId, displayName, role, answered, lastText, lastAt }: S
   const format = useFormat();
   return (
     <Card className="gap-1" onPress={() => navigation.navigate('Reply', { userId })}>
-      <View className="flex-row justify-between gap-2">
-        <Text variant="heading" className="shrink">
+      <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-1">
+        <Text variant="heading" className="min-w-44 flex-1">
           {displayName}
         </Text>
         <Chip

@@ -36,7 +36,7 @@ export const frenchArticles: typeof englishArticles = {
     tags: ['alertes', 'notifications'],
     body: `<p>Les alertes sont gratuites. Dans l’onglet Alertes, soyez prévenu quand :</p>
 <ul><li>un cours passe au-dessus ou en dessous de votre seuil ;</li><li>un acheteur suivi publie un prix ;</li><li>une tranche de votre stratégie se déclenche ;</li><li>le marché est bien sous votre objectif et qu’il est possible d’attendre.</li></ul>
-<p>Une alerte ne sonne qu’une fois par 6 heures. Toutes restent dans la liste de l’application.</p>
+<p>Une alerte ne sonne qu’une fois par 6 heures. Toutes restent dans la liste de l’application.</p>
 <h2>Si les notifications tardent</h2>
 <p>Elles sont immédiates quand l’application est ouverte. Fermée, c’est le téléphone qui décide du rythme. Autorisez les notifications et excluez l’application de l’économie de batterie.</p>`,
   },
