@@ -35,10 +35,10 @@ async function refreshWhere(topic: LiveTopic, isOutdated: IsOutdated): Promise<v
 }
 
 export const refreshAfter = ({ topic, cropTypes }: LiveEvent): Promise<void> =>
-  refreshWhere(
-    topic,
-    ({ meta }) => !cropTypes || !meta?.cropType || cropTypes.includes(meta.cropType),
-  );
+  refreshWhere(topic, ({ meta }) => {
+    const about = meta?.cropType;
+    return !cropTypes || about === undefined || cropTypes.some((cropType) => cropType === about);
+  });
 
 // By the wall clock, since a phone's steady clock stops while it sleeps.
 const readsBegun = new WeakMap<object, number>();

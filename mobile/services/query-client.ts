@@ -7,8 +7,8 @@ declare module '@tanstack/react-query' {
   interface Register {
     queryKey: readonly [LiveTopic | 'instance', ...unknown[]];
     queryMeta: {
-      /** Live events about other crops leave this query alone. */
-      cropType?: CropType;
+      /** Live events about other crops leave this query alone. Null is about no crop. */
+      cropType?: CropType | null;
       /** False keeps it off the device, as for search results. */
       keepOffline?: boolean;
     };

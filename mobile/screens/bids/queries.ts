@@ -94,6 +94,7 @@ export const directoryQuery = (q = '', only?: DirectoryPart) =>
 const transportCostsQuery = queryOptions({
   queryKey: ['bids', 'transport-costs'],
   queryFn: async () => (await api.get<Page<TransportCost>>('/transport-costs')).items,
+  meta: { cropType: null },
 });
 
 /** Applied on the phone, they bring every cached list up to date without reading it again. */
