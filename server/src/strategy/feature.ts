@@ -1,8 +1,7 @@
 import { MINUTE_MS } from '@cropprice/core/dates';
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { isAnyOf, momentOf, openAt } from '../bids/bids';
-import { isOpenQuote } from '../bids/quotes';
-import { bids, negotiatedQuotes } from '../bids/tables';
+import { isAnyOf } from '../bids/bids';
+import { bids } from '../bids/tables';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { crops } from '../farm/tables';
@@ -11,6 +10,7 @@ import { fireTrancheAlerts, fireWaitAlerts } from './alert-rules';
 import { seedStrategies } from './demo';
 import { marketsOf } from './market-prices';
 import { lockTranches, recountTranches } from './progress';
+import { reviewAll } from './review';
 import { strategyRoutes } from './routes';
 import { strategies } from './tables';
 import {
@@ -71,23 +71,6 @@ const on: Listeners = {
   cropDeleting: (tx, { farmerId }) => lockTranches(tx, farmerId),
   accountPurging: (tx, { userId }) => lockTranches(tx, userId),
 };
-
-/**
- * Catches what time alone changes: a window opens, a contract expires, a cooldown ends. Each step
- * commits by itself, so that it never holds one lock while waiting for another.
- */
-async function reviewAll(context: Context): Promise<void> {
-  const { db } = context;
-  const all = sql`true`;
-  const now = context.clock();
-  const mayBeReached = sql`(${withinReachOf(openAt(now))} or crops.farmer_id in (
-    select farmer_id from ${negotiatedQuotes} where ${isOpenQuote(momentOf(now))}))`;
-  await db.transaction((tx) => triggerOnBids(tx, context, mayBeReached));
-  await db.transaction(async (tx) =>
-    triggerOnMarket(tx, context, await marketsOf(tx, context, all), all),
-  );
-  await db.transaction((tx) => fireTrancheAlerts(tx, context, all));
-}
 
 export const strategyFeature: Feature = {
   routes: strategyRoutes,

@@ -78,15 +78,19 @@ export async function triggerOnMarket(
   );
 }
 
-export async function triggerOnBids(tx: Db, context: Context, scope: SQL): Promise<void> {
-  const awaitingAPrice = await queryRows<{ id: string }>(
-    tx,
+export async function cropsAwaitingAPrice(db: Db, context: Context, scope: SQL): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    db,
     sql`select id from crops where ${scope} and exists (
       select from strategies join tranches on tranches.strategy_id = strategies.id
       where strategies.crop_id = crops.id and ${canTrigger(context.clock())})`,
   );
-  if (awaitingAPrice.length === 0) return;
-  const ids = awaitingAPrice.map(({ id }) => id);
+  return rows.map(({ id }) => id);
+}
+
+export async function triggerOnBids(tx: Db, context: Context, scope: SQL): Promise<void> {
+  const ids = await cropsAwaitingAPrice(tx, context, scope);
+  if (ids.length === 0) return;
   await triggerTranches(
     tx,
     context,
