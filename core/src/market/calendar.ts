@@ -1,7 +1,7 @@
 // The trading calendar of Euronext's Paris commodity market.
 import { addDays, type Day, MINUTE_MS, parisDay, parisInstant, weekday, yearOf } from '../dates';
 
-export const DELAYED_AFTER_MS = 15 * MINUTE_MS;
+const DELAYED_AFTER_MS = 15 * MINUTE_MS;
 
 const at = (hours: number, minutes: number) => hours * 60 + minutes;
 const OPENS = at(10, 45);

@@ -17,7 +17,7 @@ import { FRONT, markets, quoteKinds } from './series';
 export const marketField = z.enum(markets, requiredOr('not_a_market'));
 
 /** The latest price of a series. */
-export const latestPriceSchema = z.object({
+const latestPriceSchema = z.object({
   /** A maturity, `front` or a place. */
   series: z.string(),
   priceEurT: z.number(),
@@ -33,7 +33,7 @@ export const latestPriceSchema = z.object({
 });
 export type LatestPrice = z.infer<typeof latestPriceSchema>;
 
-export const cropPricesSchema = z.object({
+const cropPricesSchema = z.object({
   cropType: cropTypeField,
   /** Whether any futures price is stored, if only of expired contracts. */
   hasFutures: z.boolean(),
@@ -48,7 +48,7 @@ export type CropPrices = z.infer<typeof cropPricesSchema>;
 export const overviewSchema = z.object({ demo: z.boolean(), crops: z.array(cropPricesSchema) });
 export type MarketOverview = z.infer<typeof overviewSchema>;
 
-export const contractSchema = z.object({
+const contractSchema = z.object({
   maturity: z.string(),
   lastTradingDay: z.string(),
   /** The harvest that it delivers. */
@@ -56,7 +56,6 @@ export const contractSchema = z.object({
   /** Null for "no quote". */
   latest: latestPriceSchema.nullable(),
 });
-export type Contract = z.infer<typeof contractSchema>;
 
 /** `GET /market/maturities`: `items` nearest first; `expired`, those with prices, newest first. */
 export const maturitiesQuery = z.object({ cropType: cropTypeField });

@@ -15,7 +15,7 @@ interface MarkChange {
   mark: keyof typeof paths;
   on: boolean;
 }
-export type PendingMarks = Map<string | null, Partial<Pick<DirectoryBuyer, MarkChange['mark']>>>;
+type PendingMarks = Map<string | null, Partial<Pick<DirectoryBuyer, MarkChange['mark']>>>;
 
 async function sendMark({ buyerId, mark, on }: MarkChange): Promise<void> {
   await api[on ? 'put' : 'delete'](`${paths[mark]}/${buyerId}`);

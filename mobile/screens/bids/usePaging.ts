@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-export interface PagedQuery {
+interface PagedQuery {
   hasNextPage: boolean;
   isFetching: boolean;
   isError: boolean;

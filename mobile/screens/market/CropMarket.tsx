@@ -6,11 +6,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FiveYearRange, FiveYearVerdict } from './history/FiveYears';
-import { InsightLinks } from './insights/InsightLinks';
 import { PriceHistorySection } from './history/PriceHistorySection';
-import { pricesOf } from './queries';
-import { LatestPrices } from './latest/LatestPrices';
 import type { OwnMarks } from './history/usePriceChart';
+import { InsightLinks } from './insights/InsightLinks';
+import { LatestPrices } from './latest/LatestPrices';
+import { pricesOf } from './queries';
 import { useSelection } from './useSelection';
 import { EmptyState } from '@/ui/EmptyState';
 

@@ -4,9 +4,9 @@ import { campaignOfContract, listedMaturities } from '@cropprice/core/market/con
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { BestFuturesFigure } from './BestFuturesFigure';
+import { priceOn, usefulRange } from './history/periods';
 import { MarketScreen } from './MarketScreen';
 import { MarketTab } from './MarketTab';
-import { priceOn, usefulRange } from './history/periods';
 import { marketRoutes } from './routes';
 import { selectSeries } from './selection';
 import { formats } from '@/i18n/format';
@@ -49,6 +49,7 @@ test('the last prices stand over their chart and their place in the range, offli
   expect(chart).toHaveAccessibilityValue({ text: `${month(front)} 509.00; Rouen 492.00` });
   expect(screen.getByTestId('futures-quote')).toHaveTextContent(/509\.00 €\/t.*\+1\.00/);
   expect(await screen.findByText(/^509\.00 €\/t is the highest price since/)).toBeOnTheScreen();
+  expect(screen.getByTestId('range-move')).toHaveTextContent(/ since .*\+29\.00$/);
 
   await goOffline();
   fireEvent.press(screen.getByLabelText(/^1M/));

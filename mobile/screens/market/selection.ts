@@ -2,18 +2,13 @@
 import type { Campaign } from '@cropprice/core/campaign';
 import type { CropType } from '@cropprice/core/crop-types';
 import { type Day, parisInstant } from '@cropprice/core/dates';
-import { frontMaturity, hasContracts, isExpired, proxyOf } from '@cropprice/core/market/contracts';
+import { frontMaturity, hasContracts, proxyOf } from '@cropprice/core/market/contracts';
 import { defaultPlaceOf, frontPrice, referenceOf } from '@cropprice/core/market/reference';
-import type {
-  CropPrices,
-  HistoryQuery,
-  LatestPrice,
-  MarketOverview,
-} from '@cropprice/core/market/schemas';
-import { FRONT, type Market } from '@cropprice/core/market/series';
+import type { CropPrices, LatestPrice, MarketOverview } from '@cropprice/core/market/schemas';
+import { FRONT } from '@cropprice/core/market/series';
 import { pricesOf } from './queries';
+import type { Series } from './series';
 
-export type Series = Pick<HistoryQuery, 'market' | 'cropType' | 'series'>;
 export interface QuotedSeries extends Series {
   latest: LatestPrice | null;
 }
@@ -87,32 +82,3 @@ export function selectSeries(
   const futures = other?.hasFutures ? selectFutures(other, choices, today) : null;
   return { cropType, today, futures, physical, lead: physical, traded: futures !== null };
 }
-
-export const hasExpired = ({ market, cropType, series }: Series, today: Day): boolean =>
-  market === 'futures' && series !== FRONT && isExpired(cropType, series, today);
-
-/** No contract lives five years, so the long view of any of them is the front month. */
-export const longSeries = ({ market, cropType, series }: Series): Series => ({
-  market,
-  cropType,
-  series: market === 'futures' ? FRONT : series,
-});
-
-/** One reply serves 1M, 1Y, 5Y and the campaigns: a series seen once is whole offline. */
-export const dailyPrices = ({ market, cropType, series }: Series, until?: Day): HistoryQuery => ({
-  market,
-  cropType,
-  series,
-  range: 'campaigns',
-  ...(until && { until }),
-});
-
-export const lastSession = (series: Series): HistoryQuery => ({
-  ...dailyPrices(series),
-  range: '1D',
-});
-
-export const marketColors = { futures: 'teal', physical: 'rust' } as const satisfies Record<
-  Market,
-  string
->;

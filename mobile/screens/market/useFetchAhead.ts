@@ -3,7 +3,8 @@ import type { HistoryQuery, MarketOverview } from '@cropprice/core/market/schema
 import { useEffect } from 'react';
 import { useCrops } from '../farm/queries';
 import { historyQuery, maturitiesQuery } from './queries';
-import { dailyPrices, lastSession, longSeries, type Selection, selectSeries } from './selection';
+import { type Selection, selectSeries } from './selection';
+import { dailyPrices, lastSession, longSeries } from './series';
 import { usePlaces } from './usePlaces';
 import { useIsOnline } from '@/services/connection';
 import { queryClient } from '@/services/query-client';

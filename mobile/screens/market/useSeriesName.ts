@@ -2,7 +2,7 @@ import type { CropType } from '@cropprice/core/crop-types';
 import { FRONT } from '@cropprice/core/market/series';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Series } from './selection';
+import type { Series } from './series';
 import { useFormat } from '@/i18n/format';
 
 /** "Déc. 2026", "Front month" or "Rouen". */

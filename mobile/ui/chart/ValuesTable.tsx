@@ -13,6 +13,7 @@ import { useFormat } from '@/i18n/format';
 /** Rows come by the page: a screen reader cannot reach those that a virtual list leaves out. */
 const PAGE = 50;
 const COLUMN_WIDTH = { usual: 100, compact: 66 };
+const GUTTERS = 48;
 
 interface Props<P extends Point> {
   content: ChartContent<P>;
@@ -28,10 +29,14 @@ export function ValuesTable<P extends Point>({ content, oldestFirst, onClose }: 
   const [count, setCount] = useState(PAGE);
   const lines = content.lines.filter(({ points }) => points.length > 0);
   const times = oldestFirst ? reader.stops : [...reader.stops].reverse();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const column = {
     flex: 1,
-    minWidth: COLUMN_WIDTH[content.compact ? 'compact' : 'usual'] * fontScale,
+    // However large the text, the date and the first price are both in sight.
+    minWidth: Math.min(
+      COLUMN_WIDTH[content.compact ? 'compact' : 'usual'] * fontScale,
+      (width - GUTTERS) / 2,
+    ),
   };
 
   function renderRow(time: number) {

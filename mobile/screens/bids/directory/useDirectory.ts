@@ -19,11 +19,10 @@ export function placeOf({ region }: DirectoryBuyer): string {
  */
 export function useDirectory(search: string, only?: DirectoryPart) {
   const marks = usePendingMarks();
-  const asked = usePausedText(search.trim());
   const whole = useInfiniteQuery(directoryQuery());
-  const query = useInfiniteQuery(
-    whole.hasNextPage ? directoryQuery(asked, only) : directoryQuery(),
-  );
+  const toAsk = whole.hasNextPage ? search.trim() : '';
+  const asked = usePausedText(toAsk);
+  const query = useInfiniteQuery(directoryQuery(asked, whole.hasNextPage ? only : undefined));
   const { data, hasNextPage } = query.data ? query : whole;
   const buyers = useMemo(
     () =>
@@ -35,5 +34,5 @@ export function useDirectory(search: string, only?: DirectoryPart) {
         ),
     [data, marks, only, search],
   );
-  return { buyers, query, partial: hasNextPage || (whole.hasNextPage && asked !== search.trim()) };
+  return { buyers, query, partial: hasNextPage || asked !== toAsk };
 }

@@ -3,12 +3,13 @@ import { daysBetween } from '@cropprice/core/dates';
 import { FRONT, STALE_AFTER_DAYS } from '@cropprice/core/market/series';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ProxyRemark, Remark } from './Remark';
 import type { Selection } from '../selection';
 import { useGradeName } from '../useGradeName';
+import { useLineName } from '../useSeriesName';
+import { RangeMove } from './RangeMove';
+import { ProxyRemark, Remark } from './Remark';
 import type { PriceChart } from './usePriceChart';
 import type { PriceHistory } from './usePriceHistory';
-import { useLineName } from '../useSeriesName';
 import { useFormat } from '@/i18n/format';
 import { Swatch } from '@/ui/chart/Swatch';
 import { Text } from '@/ui/Text';
@@ -52,6 +53,7 @@ export function ChartNotes({ selection, prices, chart, onMaturity }: Props) {
   const grade = useGradeName()(physical.latest);
   const { range, from, to, shown, physicalPrice } = prices;
   const drawn = shown.filter(({ points }) => points.length > 0);
+  const [lead] = drawn;
 
   const young = drawn.flatMap(({ series, history: { firstDay } }) =>
     firstDay && daysBetween(from, firstDay) > STALE_AFTER_DAYS ? [{ series, firstDay }] : [],
@@ -66,6 +68,7 @@ export function ChartNotes({ selection, prices, chart, onMaturity }: Props) {
 
   return (
     <View className="gap-1 px-1">
+      {range !== '1D' && lead && <RangeMove name={lineName(lead.series)} points={lead.points} />}
       <Legend chart={chart} />
       {range === '1D' && <Remark>{t('remark.session', { day: format.day(to) })}</Remark>}
       {(physicalPrice ?? drawn.find(({ series }) => series.market === 'physical')) && (

@@ -1,13 +1,13 @@
 import type { ChartRange } from '@cropprice/core/market/ranges';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChartNotes } from './ChartNotes';
 import { ChartPlaceholder } from '../placeholders';
-import { useChartHeight } from './useChartHeight';
+import type { Selection } from '../selection';
+import { ChartNotes } from './ChartNotes';
 import { dailyRanges, periodOf, within } from './periods';
 import { RangePicker } from './RangePicker';
-import type { Selection } from '../selection';
 import { ShareButton } from './ShareButton';
+import { useChartHeight } from './useChartHeight';
 import { type OwnMarks, usePriceChart } from './usePriceChart';
 import { type PriceHistory, usePriceHistory } from './usePriceHistory';
 import { useFormat } from '@/i18n/format';

@@ -4,10 +4,11 @@ import { FRONT, type PricePoint } from '@cropprice/core/market/series';
 import type { Sale } from '@cropprice/core/sales/schemas';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sessionSpan, spanOf, within } from './periods';
-import { marketColors, type Selection } from '../selection';
-import type { PriceHistory } from './usePriceHistory';
+import type { Selection } from '../selection';
+import { marketColors } from '../series';
 import { useLineName } from '../useSeriesName';
+import { sessionSpan, spanOf, within } from './periods';
+import type { PriceHistory } from './usePriceHistory';
 import { useFormat } from '@/i18n/format';
 import type { ChartContent, Level, Line, Point } from '@/ui/chart/model';
 

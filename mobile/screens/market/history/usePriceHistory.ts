@@ -2,9 +2,10 @@ import type { History } from '@cropprice/core/market/history';
 import { type ChartRange, chartRanges } from '@cropprice/core/market/ranges';
 import type { PricePoint } from '@cropprice/core/market/series';
 import { useMemo } from 'react';
-import { dailyRanges, type Period, periodOf, priceOn, usefulRange, within } from './periods';
 import { useHistory } from '../queries';
-import { dailyPrices, hasExpired, lastSession, type Selection, type Series } from '../selection';
+import type { Selection } from '../selection';
+import { dailyPrices, hasExpired, lastSession, type Series } from '../series';
+import { dailyRanges, type Period, periodOf, priceOn, usefulRange, within } from './periods';
 
 export interface ShownSeries {
   series: Series;

@@ -7,9 +7,9 @@ import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Change } from '../Change';
-import { useChartHeight } from '../history/useChartHeight';
 import { ProxyRemark, Remark } from '../history/Remark';
-import { marketColors } from '../selection';
+import { useChartHeight } from '../history/useChartHeight';
+import { marketColors } from '../series';
 import { Headline } from './Headline';
 import { type InsightProps, useCurve } from './insights';
 import { useTakeaways } from './useTakeaways';
@@ -48,10 +48,12 @@ function Contracts({ curve, lastDay }: { curve: readonly CurvePoint[]; lastDay: 
                 </Text>
               )}
             </View>
-            {index > 0 && <Change eurT={toEuros(spread)} />}
-            <Text variant="heading" tabular className="min-w-16 text-right">
-              {format.price(toEuros(cents))}
-            </Text>
+            <View className="flex-row items-center gap-3">
+              {index > 0 && <Change eurT={toEuros(spread)} />}
+              <Text variant="heading" tabular className="min-w-16 text-right">
+                {format.price(toEuros(cents))}
+              </Text>
+            </View>
           </View>
         </Fragment>
       ))}

@@ -3,7 +3,8 @@ import { forwardCurve } from '@cropprice/core/market/curve';
 import type { MarketOverview } from '@cropprice/core/market/schemas';
 import { useMemo } from 'react';
 import { pricesOf, useHistory } from '../queries';
-import { dailyPrices, longSeries, type Selection } from '../selection';
+import type { Selection } from '../selection';
+import { dailyPrices, longSeries } from '../series';
 
 const insights = ['curve', 'basis', 'campaigns'] as const;
 type Insight = (typeof insights)[number];

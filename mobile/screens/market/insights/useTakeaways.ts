@@ -8,15 +8,19 @@ import type { Selection } from '../selection';
 import { useLineName } from '../useSeriesName';
 import { useFormat } from '@/i18n/format';
 
+const keepWithYear = (name: string) => name.replace(/ (?=\d{4}$)/, '\u00a0');
+
 /** Names a contract of the selection's futures, with its crop when that is a proxy. */
 export function useContractName({ cropType, futures }: Selection) {
   const lineName = useLineName(cropType);
   return (maturity: string | null) =>
-    lineName({
-      market: 'futures',
-      cropType: futures?.cropType ?? cropType,
-      series: maturity ?? FRONT,
-    });
+    keepWithYear(
+      lineName({
+        market: 'futures',
+        cropType: futures?.cropType ?? cropType,
+        series: maturity ?? FRONT,
+      }),
+    );
 }
 
 /** What a view comes down to, in one line: on its link, and again over its chart. */
@@ -35,7 +39,7 @@ export function useTakeaways(selection: Selection) {
       if (!nearest || !best) return t('curve.about');
       return t(best.cents > nearest.cents ? 'curve.laterPaysMore' : 'curve.nearestPaysMost', {
         year: harvestYear(nearest.campaign),
-        nearest: format.month(nearest.maturity),
+        nearest: keepWithYear(format.month(nearest.maturity)),
         best: contractName(best.maturity),
         spread: format.pricePerTonne(toEuros(best.cents - nearest.cents)),
       });

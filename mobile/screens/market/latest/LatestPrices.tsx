@@ -1,22 +1,23 @@
 import type { MarketOverview } from '@cropprice/core/market/schemas';
 import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Change } from '../Change';
+import { pricesOf, useMaturities } from '../queries';
+import type { QuotedSeries, Selection } from '../selection';
+import { hasExpired, marketColors } from '../series';
+import { useSeriesName } from '../useSeriesName';
 import { MaturityPicker } from './MaturityPicker';
 import { PlacePill } from './PlacePill';
 import { PriceAge, PriceStatus } from './PriceAge';
-import { pricesOf, useMaturities } from '../queries';
-import { hasExpired, marketColors, type QuotedSeries, type Selection } from '../selection';
 import { SeriesPill } from './SeriesPill';
-import { useSeriesName } from '../useSeriesName';
 import { useFormat } from '@/i18n/format';
 import { DemoChip } from '@/ui/DemoChip';
 import { Text } from '@/ui/Text';
 import { useTextWidth } from '@/ui/useTextWidth';
 
-/** With large text the two columns stack, before a price would have to break. */
-const PRICE_WIDTH = 140;
+/** The least width of a screen that holds both prices side by side, at the usual text size. */
+const SIDE_BY_SIDE_WIDTH = 300;
 
 type ColumnProps = PropsWithChildren<{ series: QuotedSeries; lead: boolean }>;
 
@@ -24,10 +25,9 @@ type ColumnProps = PropsWithChildren<{ series: QuotedSeries; lead: boolean }>;
 function Column({ series, lead, children }: ColumnProps) {
   const { t } = useTranslation('market');
   const format = useFormat();
-  const minWidth = useTextWidth(PRICE_WIDTH);
   const { latest } = series;
   return (
-    <View testID={`${series.market}-quote`} className="flex-1 gap-1" style={{ minWidth }}>
+    <View testID={`${series.market}-quote`} className="flex-1 gap-1">
       {children}
       <View className="px-1">
         <View className="min-h-[34px] justify-end">
@@ -67,6 +67,7 @@ interface Props {
 export function LatestPrices({ overview, selection, onMaturity }: Props) {
   const { t } = useTranslation('market');
   const seriesName = useSeriesName();
+  const stacked = useWindowDimensions().width < useTextWidth(SIDE_BY_SIDE_WIDTH);
   const [picking, setPicking] = useState(false);
   const { cropType, today, futures: chosen, physical } = selection;
   const futuresLead = selection.lead === chosen;
@@ -102,14 +103,19 @@ export function LatestPrices({ overview, selection, onMaturity }: Props) {
       />
     </Column>,
   ];
+  const [leadColumn, otherColumn] = futuresLead ? columns : columns.reverse();
 
   return (
     <View className="gap-1.5">
-      <View className="flex-row flex-wrap gap-2">{futuresLead ? columns : columns.reverse()}</View>
+      <View className="flex-row gap-2">
+        {leadColumn}
+        {!stacked && otherColumn}
+      </View>
       <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 pl-1">
         {lead.latest && <PriceStatus series={lead} latest={lead.latest} />}
         <DemoChip />
       </View>
+      {stacked && <View className="flex-row">{otherColumn}</View>}
       {picking && futures && (
         <MaturityPicker
           prices={pricesOf(overview, futures.cropType)}

@@ -9,8 +9,8 @@ import { frontPrice, isStale, liveContracts } from '@cropprice/core/market/refer
 import type { CropPrices, LatestPrice } from '@cropprice/core/market/schemas';
 import { FRONT } from '@cropprice/core/market/series';
 import { useTranslation } from 'react-i18next';
-import { OptionPrice } from './OptionPrice';
 import { useMaturities } from '../queries';
+import { OptionPrice } from './OptionPrice';
 import { useFormat } from '@/i18n/format';
 import { DemoChip } from '@/ui/DemoChip';
 import { PickerSheet } from '@/ui/PickerSheet';

@@ -1,7 +1,7 @@
 import type { LatestPrice } from '@cropprice/core/market/schemas';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Series } from '../selection';
+import type { Series } from '../series';
 import { useGradeName } from '../useGradeName';
 import { usePriceAge } from './usePriceAge';
 import { Chip } from '@/ui/Chip';

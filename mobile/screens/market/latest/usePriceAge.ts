@@ -3,7 +3,7 @@ import { marketStatus } from '@cropprice/core/market/calendar';
 import { isStale } from '@cropprice/core/market/reference';
 import type { LatestPrice } from '@cropprice/core/market/schemas';
 import { useTranslation } from 'react-i18next';
-import { hasExpired, type Series } from '../selection';
+import { hasExpired, type Series } from '../series';
 import { useFormat } from '@/i18n/format';
 import type { Tone } from '@/ui/theme';
 import { useNow } from '@/ui/useNow';
