@@ -197,14 +197,14 @@ test('the forward curve, the basis and past campaigns are one tap away', async (
   const page = await openMarket(demo, open);
   await button(page, /^Forward curve/).click();
   await expect(chart(page)).toHaveAccessibleName('Forward curve');
-  await expect(shown(page, /^\d{4} harvest: \w+ \d{4} pays/)).toBeVisible();
+  await expect(shown(page, /^\d{4} harvest: \w+\s\d{4} pays/)).toBeVisible();
   expect(await page.getByTestId('curve-row').count()).toBeGreaterThan(4);
   await expectAccessible(page);
 
   await page.getByRole('tab', { name: 'Basis' }).click();
   await expect(chart(page)).toHaveAccessibleName('Basis over time, 1 year');
   await expect(
-    shown(page, /^Rouen pays (\d+\.\d\d\s€\/t (more|less) than|the same as) \w+\s\d{4}$/),
+    shown(page, /^Rouen pays (\d+\.\d\d\s€\/t (more|less) than|the same as) \w+\s\d{4} futures$/),
   ).toBeVisible();
   await expectAccessible(page);
 

@@ -22,7 +22,8 @@ const weeks = Array.from({ length: 30 }, (_, week) =>
   tradingDayOnOrBefore(addDays(today, 7 * (week - 29) - 1)),
 );
 const listed = listedMaturities(cropType, today);
-const [front, , , , nextYear, unquoted] = listed;
+// Rapeseed has four contracts a harvest, so the three that have prices are of three harvests.
+const { 0: front, 4: nextYear, 5: unquoted, 8: stale } = listed;
 const { month } = formats.en;
 
 beforeAll(() => {
@@ -34,6 +35,7 @@ beforeAll(() => {
       ...series({ market: 'futures', maturity: nextYear }, 490),
       ...series({ market: 'physical', region: 'Rouen' }, 463),
       ...series({ market: 'physical', region: 'Moselle' }, 470),
+      ...series({ market: 'futures', maturity: stale }, 485).slice(0, -4),
     ],
   });
 });
@@ -69,6 +71,15 @@ test('the picker lists every maturity, and one without a quote shows no zero', a
   });
 });
 
+test('a price of weeks ago is placed in its range, but gets no verdict', async () => {
+  await openMarket();
+  expect(await screen.findByTestId('five-years')).toHaveTextContent(/^High509/);
+  fireEvent.press(screen.getByLabelText(/^Maturity/));
+  fireEvent.press(screen.getByText(month(stale)));
+  await screen.findByLabelText('Rapeseed in €/t, 1 year');
+  expect(screen.getByTestId('five-years')).toHaveTextContent(/^510\.00/);
+});
+
 test('the chosen place is the one that is shared, and that the basis is of', async () => {
   await openMarket();
   fireEvent.press(screen.getByLabelText(/^Place/));
@@ -82,7 +93,9 @@ test('the chosen place is the one that is shared, and that the basis is of', asy
     expect.stringContaining(`${weeks[0]},physical,rapeseed,Moselle,470.00`),
   );
 
-  fireEvent.press(await screen.findByText(`Moselle pays 10.00 €/t less than ${month(front)}`));
+  fireEvent.press(
+    await screen.findByText(`Moselle pays 10.00 €/t less than ${month(front)} futures`),
+  );
   expect(await screen.findByText('−10.00 €/t')).toBeOnTheScreen();
 });
 

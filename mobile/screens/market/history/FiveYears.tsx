@@ -1,5 +1,6 @@
 import { toCents, toEuros } from '@cropprice/core/amounts';
 import { monthOf } from '@cropprice/core/dates';
+import { isStale } from '@cropprice/core/market/reference';
 import { positionInRange } from '@cropprice/core/market/seasons';
 import type { PricePoint } from '@cropprice/core/market/series';
 import { useMemo } from 'react';
@@ -41,6 +42,9 @@ export function FiveYearVerdict({ selection }: { selection: Selection }) {
 
   const { cents, low, high, higherThanPct, fiveYears, since } = position;
   const verdict = verdictOf(higherThanPct);
+  // A green "High" on a price of months ago would read as a reason to sell today.
+  const { latest } = selection.lead;
+  const current = latest && !isStale(latest, selection.today);
   const sentence = cents >= high.cents ? 'highest' : cents <= low.cents ? 'lowest' : 'between';
   return (
     <View
@@ -48,9 +52,11 @@ export function FiveYearVerdict({ selection }: { selection: Selection }) {
       accessible
       className="min-h-8 flex-row flex-wrap items-center gap-x-2 gap-y-1 pl-1"
     >
-      <View>
-        <Chip label={t(`position.verdict.${verdict}`)} tone={verdictTones[verdict]} />
-      </View>
+      {current && (
+        <View>
+          <Chip label={t(`position.verdict.${verdict}`)} tone={verdictTones[verdict]} />
+        </View>
+      )}
       <Text variant="caption" color="body" className="flex-1" style={{ minWidth }}>
         {t(`position.${sentence}`, {
           price: format.pricePerTonne(toEuros(cents)),

@@ -65,8 +65,6 @@ function NothingInRange({
 export function PriceHistorySection({ selection, own, range: chosen, onRange, onMaturity }: Props) {
   const { range, ranges, query } = usePriceHistory(selection, chosen);
   const chart = usePriceChart(selection, query.data, own);
-  // The buttons' room is kept while a range loads, so that the ranges stay under the finger.
-  const loading = !query.data && query.isFetching;
   const height = useChartHeight();
 
   return (
@@ -84,7 +82,8 @@ export function PriceHistorySection({ selection, own, range: chosen, onRange, on
       </View>
       <View className="flex-row items-center">
         <RangePicker ranges={ranges} value={range} onChange={onRange} />
-        <View className={`flex-row ${loading ? 'w-24' : ''}`}>
+        {/* The buttons' room is kept without a chart, so that the ranges stay under the finger. */}
+        <View className="w-24 flex-row">
           {chart && <TableButton content={chart} />}
           {chart && query.data && <ShareButton selection={selection} prices={query.data} />}
         </View>
