@@ -100,6 +100,7 @@ describe('dates', () => {
     '03/08/2026 12:15',
     '3 août 2026 à 12h15',
     'Aug 3, 2026 12:15 PM',
+    '46237,5104166667',
   ])('%s is 10:15 UTC', (text) => {
     expect(readMoment(text).instant).toEqual(new Date('2026-08-03T10:15:00Z'));
   });

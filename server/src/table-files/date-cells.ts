@@ -1,5 +1,6 @@
 import {
   type Day,
+  DAY_MS,
   dayFromNumber,
   isDay,
   isMonth,
@@ -91,8 +92,17 @@ function requireDay(text: string, order: DayOrder): Day {
   return day;
 }
 
+/** A spreadsheet's date that has lost its format keeps its time as a fraction: `47425.75`. */
+function withClockTime(text: string): string {
+  const [, day, digits] = /^(\d{5})[.,](\d+)$/.exec(text) ?? [];
+  if (!digits) return text;
+  const milliseconds = Math.round((Number(`0.${digits}`) * DAY_MS) / 1000) * 1000;
+  return `${day} ${new Date(Math.min(milliseconds, DAY_MS - 1)).toISOString().slice(11, 19)}`;
+}
+
 /** A date with or without a time. A time without a zone is Paris's, and midnight is then no time. */
-export function readMoment(text: string, order: DayOrder = 'day-first'): Moment {
+export function readMoment(cell: string, order: DayOrder = 'day-first'): Moment {
+  const text = withClockTime(cell);
   const time = TIME.exec(text);
   const day = requireDay(time ? text.slice(0, time.index) : text, order);
   if (!time) return { day, instant: null };
