@@ -8,7 +8,7 @@ import { flushQueue } from '@/store/sync/records';
 const offerQuery = (offerId: string) =>
   queryOptions({
     queryKey: ['offers', 'one', offerId],
-    queryFn: () => api.get<Offer>(`/offers/${offerId}`),
+    queryFn: () => api.get<Offer>(`/offers/${encodeURIComponent(offerId)}`),
   });
 
 export const useOffer = (offerId: string) => useQuery(offerQuery(offerId));
