@@ -168,7 +168,10 @@ test('the summary gives each month’s best net, and counts other campaigns and 
     ],
   });
   expect(ids(await farmer.list({ grade: 'malting' }))).toEqual([malting]);
-  expect((await farmer.summary({ campaign: '2026/27' })).otherCount).toBe(5);
+  expect(await farmer.summary({ campaign: '2026/27' })).toMatchObject({
+    otherCount: 5,
+    others: [{ grade: 'standard' }, { grade: 'malting' }],
+  });
 });
 
 test('a bid leaves at its expiry, before any job has run, and stays readable', async () => {

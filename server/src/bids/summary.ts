@@ -2,6 +2,7 @@ import { bidGroups, monthSummaries } from '@cropprice/core/bids/filters';
 import { isSameKind } from '@cropprice/core/bids/list';
 import type { CropKind } from '@cropprice/core/bids/quotes';
 import type { BidSummary, MonthSummary } from '@cropprice/core/bids/schemas';
+import { grades } from '@cropprice/core/crop-types';
 import { fold } from '@cropprice/core/text';
 import { buyers } from '../accounts/tables';
 import type { Context } from '../context';
@@ -30,10 +31,11 @@ async function buyersOf(db: Db, farmerId: string, groups: Group[]): Promise<BidS
     .map(({ buyer }) => ({ ...buyer, months: months.get(buyer.id) ?? [] }));
 }
 
+/** By campaign, and the standard grade first. */
 function countByKind(entries: (CropKind & { count?: number })[]): BidSummary['others'] {
   const kinds = new Map<string, BidSummary['others'][number]>();
   for (const { campaign, grade, count = 1 } of entries) {
-    const key = campaign + grade;
+    const key = `${campaign} ${grades.indexOf(grade)}`;
     kinds.set(key, { campaign, grade, count: count + (kinds.get(key)?.count ?? 0) });
   }
   return [...kinds].sort(([a], [b]) => a.localeCompare(b)).map(([, kind]) => kind);
