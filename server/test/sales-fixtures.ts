@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 export const WHEAT = { cropType: 'wheat', campaign: '2026/27', expectedTonnes: 100 };
 
-export const saleOf = (cropId: string, changes = {}) => ({
+const saleOf = (cropId: string, changes = {}) => ({
   id: randomUUID(),
   cropId,
   buyerName: 'Coop du Test',

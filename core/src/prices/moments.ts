@@ -10,7 +10,7 @@ export interface Moment {
   day: Day;
 }
 
-export const CLOCK_DRIFT_MS = 5 * MINUTE_MS;
+const CLOCK_DRIFT_MS = 5 * MINUTE_MS;
 
 const NOON = 12 * 60;
 

@@ -3,7 +3,7 @@ import { DAY_MS } from '../dates';
 
 export const SPIKE_PERCENT = 30;
 /** After a longer silence, a series' newest price is believed wherever it stands. */
-export const NEWEST_COMPARED_DAYS = 14;
+const NEWEST_COMPARED_DAYS = 14;
 
 interface Point {
   time: number;

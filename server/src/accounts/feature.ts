@@ -2,6 +2,7 @@ import { HOUR_MS } from '@cropprice/core/dates';
 import { lt } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
+import { operatorRoutes } from './operator-routes';
 import { profileRoutes } from './profile-routes';
 import { endSessionsOfUser } from './sessions';
 import { signInRoutes } from './sign-in-routes';
@@ -21,6 +22,7 @@ export const accountsFeature: Feature = {
     signInRoutes(api, context);
     socialRoutes(api, context);
     profileRoutes(api, context);
+    operatorRoutes(api, context);
   },
   on: {
     deletionRequested: (tx, { userId }, context) => endSessionsOfUser(tx, context, userId),

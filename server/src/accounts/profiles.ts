@@ -57,8 +57,9 @@ export async function saveProfile(
     await tx.select().from(profiles).where(eq(profiles.id, userId)).for('no key update'),
   );
   if (stored.deletionRequestedAt) throw new Refusal(403, 'deletion_pending');
-  if (input.role === 'agent' && stored.role !== 'agent')
+  if (input.role === 'agent' && stored.role !== 'agent') {
     throw new Refusal(403, 'agent_by_operator');
+  }
   if (stored.role && stored.role !== input.role) throw new Refusal(409, 'role_fixed');
 
   const { region } = await updateProfile(tx, context, userId, input);

@@ -69,7 +69,7 @@ function asWritten(text: string, folded: string): string {
  * Reads a name such as "Blé tendre rendu Rouen", "Colza Févr-27" or "EBMZ6". Unknown words are
  * taken for a place after a delivery term or where `expectsPlace` allows; else it gives nothing.
  */
-export function describe(
+export function findLabel(
   text: string,
   expectsPlace: (label: Label) => boolean = () => false,
 ): Label | undefined {
@@ -95,7 +95,7 @@ export function describe(
 }
 
 export function cropLabel(text: string): Label {
-  const label = describe(text);
+  const label = findLabel(text);
   return label?.cropType ? label : { leftOut: `“${text}” is not one of the seven crops` };
 }
 
@@ -104,7 +104,7 @@ export function gradeLabel(text: string): Label {
 }
 
 export function contractLabel(text: string): Label {
-  const label = describe(readText(text));
+  const label = findLabel(readText(text));
   if (label && !label.place) return label;
   if (!/^\d+\W\d+\W\d/.test(text)) throw new TableError('contract_unknown');
   const maturity = readMonth(text);
@@ -133,7 +133,7 @@ export function marketLabel(text: string): Label {
 
 export function seriesLabel(text: string, market: Market | undefined): Label {
   if (market === 'futures') return contractLabel(text);
-  return (market ? undefined : describe(text)) ?? placeLabel(text);
+  return (market ? undefined : findLabel(text)) ?? placeLabel(text);
 }
 
 export const countryLabel = (text: string): Label =>

@@ -2,43 +2,13 @@
 // maturity or place. In both, other columns can say more about each row's series.
 import type { ImportOptions } from '@cropprice/core/prices/operator-schemas';
 import { fold } from '@cropprice/core/text';
-import { columnReader, findColumns, headerKey, knownNames, placeOf } from '../table-files/columns';
+import { columnReader, findColumns, knownNames, placeOf } from '../table-files/columns';
 import { readMonth } from '../table-files/date-cells';
 import { TableError } from '../table-files/errors';
 import type { HeaderScore, Row } from '../table-files/rows';
 import type { Table } from '../table-files/table';
-import { describe, type Label } from './labels';
-
-const names = (list: string) => list.split(', ');
-
-/** Where a file has several of a field's columns, the name listed first wins. */
-const COLUMN_NAMES = {
-  date: names(
-    'end date, week end, week ending, date fin, date de fin, fin de semaine, price date, trade date, trading date, date de cotation, date cotation, date de séance, date, dates, jour, day, séance, datetime, date time, date heure, date et heure, timestamp, horodatage, time',
-  ),
-  clock: names('heure, time, hour'),
-  settlement: names(
-    'settlement, settlement price, settle, settl, compensation, cours de compensation, prix de compensation, close, closing price, clôture, cours de clôture',
-  ),
-  price: names(
-    'price, prix, cours, cotation, last, last price, dernier, dernier cours, value, valeur',
-  ),
-  crop: names(
-    'crop, crop type, culture, product name, product, produit, céréale, espèce, commodity',
-  ),
-  grade: names('grade, qualité, quality'),
-  contract: names('contract code, contract, contrat, code contrat, symbol, symbole, ticker'),
-  maturity: names('maturity, échéance, maturité, contract month, delivery month, delivery'),
-  market: names('market, marché, market name'),
-  place: names('place, place de cotation, lieu, lieu de cotation, port, location, site, region'),
-  series: names('series, série'),
-  stage: names('stage, stage name, market stage, stade'),
-  country: names('member state code, country code, country, pays, member state name'),
-  currency: names('currency, devise, monnaie'),
-  unit: names('unit, unité'),
-  kind: names('kind'),
-};
-export type Field = keyof typeof COLUMN_NAMES;
+import { columnNames, type Field, givenNames } from './column-names';
+import { findLabel, type Label } from './labels';
 
 export const OTHER_UNIT = /[$£]|\b(?:usd|gbp|kg|100 ?kg|quintal|quintaux|bu|bushels?)\b|\/ ?q/i;
 
@@ -59,26 +29,6 @@ export interface Layout {
   unread: string[];
 }
 
-const givenNames = (options: ImportOptions): Partial<Record<Field, string>> => ({
-  date: options.dateColumn,
-  price: options.priceColumn,
-  crop: options.cropColumn,
-  maturity: options.maturityColumn,
-  place: options.placeColumn,
-});
-
-/** A column named by an option stands for that field alone, and is the field's only column. */
-function columnNames(options: ImportOptions): Record<Field, string[]> {
-  const given = givenNames(options);
-  const taken = Object.values(given).map((name) => name && headerKey(name));
-  const entries = Object.entries(COLUMN_NAMES).map(([field, usual]) => {
-    const name = given[field as Field];
-    return [field, name ? [name] : usual.filter((other) => !taken.includes(headerKey(other)))];
-  });
-  const all = Object.fromEntries(entries) as Record<Field, string[]>;
-  return options.priceColumn ? { ...all, settlement: [] } : all;
-}
-
 /** A header names the dates, or leaves the corner above them blank. */
 export function headerScore(options: ImportOptions): HeaderScore {
   const fields = columnNames(options);
@@ -86,7 +36,7 @@ export function headerScore(options: ImportOptions): HeaderScore {
   return (cells) => {
     const isDated = namesDate(cells) > 0;
     if (!isDated && cells[0]) return 0;
-    const score = countFields(cells) + cells.filter((cell) => cell && describe(cell)).length;
+    const score = countFields(cells) + cells.filter((cell) => cell && findLabel(cell)).length;
     return isDated ? 2 * score : Math.min(score, 1);
   };
 }
@@ -110,7 +60,7 @@ function widePriceColumns(header: Row, used: number[], options: ImportOptions): 
   return header.cells.flatMap((name, position) => {
     if (!name || used.includes(position)) return [];
     if (options.stage && !fold(name).includes(fold(options.stage))) return [];
-    const label = describe(name, expectsPlace);
+    const label = findLabel(name, expectsPlace);
     // A maturity that a spreadsheet has turned into some day must not go unnoticed.
     if (!label && /^\d+\W\d+\W\d+$/.test(name)) columnReader(header, [position], readMonth)(header);
     return label ? [{ position, label }] : [];
@@ -125,7 +75,7 @@ export function findLayout({ header, sample: [second] }: Table, options: ImportO
   const [datePosition = 0] = columns.date;
   const isLong = longPrice !== undefined;
   const candidates = isLong
-    ? [{ position: longPrice, label: describe(header.cells[longPrice] ?? '') ?? {} }]
+    ? [{ position: longPrice, label: findLabel(header.cells[longPrice] ?? '') ?? {} }]
     : widePriceColumns(header, used, options);
 
   const isUnits = candidates.every(({ position }) => !/^\W*\d/.test(second?.cells[position] ?? ''));

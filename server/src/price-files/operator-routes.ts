@@ -20,7 +20,7 @@ import { acceptHeld, listHeld } from '../market/ingest/held';
 import { undoImport } from '../market/ingest/undo';
 import { priceImports } from '../market/tables';
 import { exportPrices } from './export';
-import { findSeries } from './series-filter';
+import { filteredSeries } from './series-filter';
 import { statusOf } from './status';
 
 export function storedPriceRoutes(api: Api, context: Context): void {
@@ -30,7 +30,7 @@ export function storedPriceRoutes(api: Api, context: Context): void {
     '/operator/prices.csv',
     { config, schema: { summary: 'Stored prices, oldest first', querystring: exportQuery } },
     async ({ query }, reply) => {
-      const series = await findSeries(context, query);
+      const series = await filteredSeries(context, query);
       const csv = exportPrices(db, series, query.trades ? 'trade' : 'settlement');
       return reply.type('text/csv; charset=utf-8').send(Readable.from(csv, { objectMode: false }));
     },
@@ -49,7 +49,7 @@ export function storedPriceRoutes(api: Api, context: Context): void {
     async ({ query }) => {
       const today = parisDay(context.clock());
       const items = [];
-      for (const series of await findSeries(context, query)) {
+      for (const series of await filteredSeries(context, query)) {
         items.push(await statusOf(db, series, today));
       }
       return { items, nextCursor: null };
@@ -68,7 +68,7 @@ export function heldPriceRoutes(api: Api, context: Context): void {
       schema: { summary: 'Prices held back as spikes', querystring: seriesOptions, response },
     },
     async ({ query }) => {
-      const ids = (await findSeries(context, query)).map(({ id }) => id);
+      const ids = (await filteredSeries(context, query)).map(({ id }) => id);
       const items = await listHeld(db, inArray(sql`q.series_id`, ids), MAX_LISTED);
       return { items, nextCursor: null };
     },

@@ -6,6 +6,7 @@ import type { Product } from '../market/ingest/staging';
 import { type CellReader, columnReader } from '../table-files/columns';
 import { TableError } from '../table-files/errors';
 import type { Row } from '../table-files/rows';
+import type { Field } from './column-names';
 import {
   contractLabel,
   countryLabel,
@@ -16,7 +17,7 @@ import {
   seriesLabel,
   termedPlaceLabel,
 } from './labels';
-import { type Field, type Layout, OTHER_UNIT } from './layout';
+import { type Layout, OTHER_UNIT } from './layout';
 
 const MAX_REMEMBERED_ROWS = 20_000;
 

@@ -15,7 +15,7 @@ import { rowDates } from './moments';
 import { optionsLabel } from './options';
 import { columnProducts, rowLabels } from './products';
 
-export const MAX_PRICES_PER_FILE = 3_000_000;
+const MAX_PRICES_PER_FILE = 3_000_000;
 const MAX_IN_MEMORY_MEGABYTES = 40;
 const MAX_REASONS = 30;
 const TOTALS = /^(?:total|moyenne|average|mean|min|max)/i;

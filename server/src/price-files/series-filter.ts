@@ -5,7 +5,10 @@ import { priceSeries, type SeriesRow } from '../market/tables';
 import { optionsLabel } from './options';
 
 /** The stored series that fit `--market`, `--crop`, `--maturity` and `--place`. */
-export async function findSeries(context: Context, options: SeriesOptions): Promise<SeriesRow[]> {
+export async function filteredSeries(
+  context: Context,
+  options: SeriesOptions,
+): Promise<SeriesRow[]> {
   const { market, cropType, maturityIn, place } = optionsLabel(options);
   const names = [maturityIn?.(context.clock().getUTCFullYear()), place].flatMap((name) =>
     name ? placeKey(name) : [],

@@ -1,49 +1,11 @@
 // Spikes, daily prices and latest prices depend only on which quotes are stored. They are worked
 // out again from just before the earliest change, so the order of arrival cannot matter.
-import { DAY_MS } from '@cropprice/core/dates';
-import type { QuoteKind } from '@cropprice/core/market/series';
 import { judgeSpikes, SPIKE_PERCENT, type Suspect } from '@cropprice/core/prices/spikes';
-import { type SQL, sql } from 'drizzle-orm';
-import type { Context } from '../../context';
-import { type Db, queryRows, takeTurn } from '../../db/database';
+import { sql } from 'drizzle-orm';
+import { type Db, queryRows } from '../../db/database';
 import type { MarketAnnouncements } from '../announcements';
-import { marketChanged } from '../cache';
 import { notHeld } from '../tables';
-
-const FIRES_ALERTS_FOR_MS = 10 * DAY_MS;
-
-export interface SeriesChange {
-  seriesId: number;
-  /** The time of the earliest quote that was added, changed or removed. */
-  since: number;
-}
-
-export interface QuoteKey {
-  seriesId: number;
-  time: number;
-  kind: QuoteKind;
-}
-
-/** Every writer of prices calls this before it reads them. */
-export const takePricesTurn = (tx: Db) => takeTurn(tx, 'prices');
-
-export const inMs = (time: SQL) => sql`round(date_part('epoch', ${time}) * 1000)`;
-const fromMs = (ms: SQL) => sql`to_timestamp(${ms} / 1000)::timestamptz(3)`;
-
-export const keysAsRows = (keys: QuoteKey[]) => sql`(
-  select "seriesId", ${fromMs(sql`time`)}, kind
-  from json_to_recordset(${JSON.stringify(keys)}::text::json)
-    as key("seriesId" int, time float8, kind quote_kind))`;
-
-/** The series changed by a statement that returns the `series_id` and `time` of its quotes. */
-export const changesIn = (tx: Db, statement: SQL) =>
-  queryRows<SeriesChange & { count: number }>(
-    tx,
-    sql`
-      with changed as (${statement})
-      select series_id as "seriesId", ${inMs(sql`min(time)`)} as since, count(*)::int
-      from changed group by series_id`,
-  );
+import { fromMs, inMs, intArray, keysAsRows, type QuoteKey, type SeriesChange } from './quote-sql';
 
 /**
  * Where each series' work starts. The quote before a change has a new neighbour, so the last sound
@@ -112,7 +74,7 @@ async function rewriteDailyPrices(tx: Db, changes: SeriesChange[]): Promise<void
 }
 
 type Arrival = MarketAnnouncements['quotesArrived']['quotes'][number];
-type LatestRow = Omit<Arrival, 'time'> & { time: number; isNews: boolean };
+export type LatestRow = Omit<Arrival, 'time'> & { time: number; isNews: boolean };
 
 const updateLatest = (tx: Db, changes: SeriesChange[]) =>
   queryRows<LatestRow>(
@@ -125,7 +87,7 @@ const updateLatest = (tx: Db, changes: SeriesChange[]) =>
         order by time desc, kind desc limit 1
       ) q on true
       where was.id = series.id
-        and was.id = any(${`{${changes.map(({ seriesId }) => seriesId).join()}}`}::int[])
+        and was.id = any(${intArray(changes.map(({ seriesId }) => seriesId))})
       returning series.market, series.crop_type as "cropType", series.name as series,
         q.price_cents as "priceCents", ${inMs(sql`q.time`)} as time,
         coalesce((q.time, q.kind) > (was.latest_time, was.latest_kind)
@@ -139,19 +101,4 @@ export async function derive(tx: Db, changes: SeriesChange[]) {
   const newSpikes = await markSpikes(tx, changes);
   await rewriteDailyPrices(tx, changes);
   return { newSpikes, latest: await updateLatest(tx, changes) };
-}
-
-/** Fires alerts for the latest prices that are news, and tells readers of the change. */
-export async function publish(tx: Db, context: Context, latest: LatestRow[]): Promise<void> {
-  const oldest = context.clock().getTime() - FIRES_ALERTS_FOR_MS;
-  const quotes = latest
-    .filter(({ isNews, time }) => isNews && time > oldest)
-    .map(({ isNews, time, ...quote }) => ({ ...quote, time: new Date(time) }));
-  if (quotes.length > 0) await context.announce(tx, 'quotesArrived', { quotes });
-
-  await marketChanged(
-    tx,
-    context,
-    latest.map(({ cropType }) => cropType),
-  );
 }

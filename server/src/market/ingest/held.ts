@@ -4,7 +4,9 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { type Db, queryRows } from '../../db/database';
 import { Refusal } from '../../http/refusal';
-import { changesIn, derive, inMs, publish, takePricesTurn } from './derive';
+import { derive } from './derive';
+import { publish } from './publish';
+import { changesIn, inMs, takePricesTurn } from './quote-sql';
 
 /** Of the stored quote `q`. */
 export const isHeld = sql`q.spike and not q.accepted`;

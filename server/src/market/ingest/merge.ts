@@ -2,7 +2,7 @@
 import type { Cents } from '@cropprice/core/amounts';
 import { type SQL, sql } from 'drizzle-orm';
 import { type Db, queryRows } from '../../db/database';
-import type { SeriesChange } from './derive';
+import { intArray, type SeriesChange } from './quote-sql';
 import { stagedTime } from './staging';
 import type { Target } from './targets';
 
@@ -18,7 +18,7 @@ export interface Clash {
 export function stagedSeries(targets: Target[]): SQL {
   const ids: (number | null)[] = [];
   for (const { id, sources } of targets) for (const { number } of sources) ids[number] = id;
-  return sql`(${`{${Array.from(ids, (id) => id ?? 'null').join()}}`}::int[])[s.source + 1]`;
+  return sql`(${intArray(Array.from(ids))})[s.source + 1]`;
 }
 
 /** True where the staged quote `s` has the key of the stored quote `q`. */

@@ -5,7 +5,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { type Copy, type Db, onlyRow, queryRows } from '../../db/database';
 import { priceImports } from '../tables';
-import { derive, keysAsRows, publish, type QuoteKey, takePricesTurn } from './derive';
+import { derive } from './derive';
 import { isHeld, listHeld } from './held';
 import {
   addNew,
@@ -18,6 +18,8 @@ import {
   sameKey,
   stagedSeries,
 } from './merge';
+import { publish } from './publish';
+import { intArray, keysAsRows, type QuoteKey, takePricesTurn } from './quote-sql';
 import { type QuoteBatches, stage } from './staging';
 import { findTargets, type Target } from './targets';
 
@@ -47,7 +49,7 @@ function summarise({ id, sources, ...series }: Target): StoreReport['series'][nu
 
 /** The incoming quotes that are held, and the stored ones that they have shown to be spikes. */
 async function findHeld(tx: Db, series: SQL, targets: Target[], newSpikes: QuoteKey[]) {
-  const inTargets = sql`q.series_id = any(${`{${targets.map(({ id }) => id).join()}}`}::int[])`;
+  const inTargets = sql`q.series_id = any(${intArray(targets.map(({ id }) => id))})`;
   const anyHeld = await queryRows(
     tx,
     sql`select from quotes q where ${isHeld} and ${inTargets} limit 1`,

@@ -5,7 +5,8 @@ import type { Db } from '../../db/database';
 import { Refusal } from '../../http/refusal';
 import { marketChanged } from '../cache';
 import { priceImports, priceSeries, replacedQuotes } from '../tables';
-import { changesIn, derive, takePricesTurn } from './derive';
+import { derive } from './derive';
+import { changesIn, takePricesTurn } from './quote-sql';
 
 /** Joins a row `q` that holds one of the import's prices to `was`, what that price replaced. */
 const replacedBy = (id: number) => sql`

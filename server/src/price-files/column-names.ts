@@ -1,0 +1,54 @@
+// What a price file may call each of its columns.
+import type { ImportOptions } from '@cropprice/core/prices/operator-schemas';
+import { headerKey } from '../table-files/columns';
+
+const names = (list: string) => list.split(', ');
+
+/** Where a file has several of a field's columns, the name listed first wins. */
+const COLUMN_NAMES = {
+  date: names(
+    'end date, week end, week ending, date fin, date de fin, fin de semaine, price date, trade date, trading date, date de cotation, date cotation, date de séance, date, dates, jour, day, séance, datetime, date time, date heure, date et heure, timestamp, horodatage, time',
+  ),
+  clock: names('heure, time, hour'),
+  settlement: names(
+    'settlement, settlement price, settle, settl, compensation, cours de compensation, prix de compensation, close, closing price, clôture, cours de clôture',
+  ),
+  price: names(
+    'price, prix, cours, cotation, last, last price, dernier, dernier cours, value, valeur',
+  ),
+  crop: names(
+    'crop, crop type, culture, product name, product, produit, céréale, espèce, commodity',
+  ),
+  grade: names('grade, qualité, quality'),
+  contract: names('contract code, contract, contrat, code contrat, symbol, symbole, ticker'),
+  maturity: names('maturity, échéance, maturité, contract month, delivery month, delivery'),
+  market: names('market, marché, market name'),
+  place: names('place, place de cotation, lieu, lieu de cotation, port, location, site, region'),
+  series: names('series, série'),
+  stage: names('stage, stage name, market stage, stade'),
+  country: names('member state code, country code, country, pays, member state name'),
+  currency: names('currency, devise, monnaie'),
+  unit: names('unit, unité'),
+  kind: names('kind'),
+};
+export type Field = keyof typeof COLUMN_NAMES;
+
+export const givenNames = (options: ImportOptions): Partial<Record<Field, string>> => ({
+  date: options.dateColumn,
+  price: options.priceColumn,
+  crop: options.cropColumn,
+  maturity: options.maturityColumn,
+  place: options.placeColumn,
+});
+
+/** A column named by an option stands for that field alone, and is the field's only column. */
+export function columnNames(options: ImportOptions): Record<Field, string[]> {
+  const given = givenNames(options);
+  const taken = Object.values(given).map((name) => name && headerKey(name));
+  const entries = Object.entries(COLUMN_NAMES).map(([field, usual]) => {
+    const name = given[field as Field];
+    return [field, name ? [name] : usual.filter((other) => !taken.includes(headerKey(other)))];
+  });
+  const all = Object.fromEntries(entries) as Record<Field, string[]>;
+  return options.priceColumn ? { ...all, settlement: [] } : all;
+}
