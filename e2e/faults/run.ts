@@ -19,6 +19,8 @@ async function underLoad(title: string, postgresUrl: string, rounds: number, bre
     PORT: String(await freePort()),
     RATE_LIMIT_PER_MINUTE: '1000000',
     LOG_LEVEL: 'silent',
+    // A killed command leaves its bundle behind.
+    TMPDIR: storage.env.DATA_DIR,
   };
   let server = await startServerProcess(env);
   const stopOnFailure = () => void server.stop('SIGKILL');
