@@ -8,6 +8,7 @@ import { useFormat } from '@/i18n/format';
 import { useCropName } from '@/i18n/useCropName';
 import { CropPicture } from '@/ui/pictures/CropPicture';
 import { Text } from '@/ui/Text';
+import { useTextWidth } from '@/ui/useTextWidth';
 
 /** Widths at the usual text size: from here on a bid fits on one line, like a table's row. */
 const TABLE_WIDTH = 900;
@@ -70,6 +71,7 @@ function AsColumns({ what, where, when, net, sum }: BidTexts) {
 }
 
 function AsLines({ what, where, when, net, sum }: BidTexts) {
+  const siteWidth = useTextWidth(140);
   const line = 'flex-row flex-wrap items-baseline justify-end gap-x-2';
   return (
     <>
@@ -82,7 +84,7 @@ function AsLines({ what, where, when, net, sum }: BidTexts) {
         </Text>
       </View>
       <View className={line}>
-        <Text variant="small" color="body" className="min-w-40 flex-1">
+        <Text variant="small" color="body" className="flex-1" style={{ minWidth: siteWidth }}>
           {where}
         </Text>
         <Text variant="caption" color="muted" tabular>

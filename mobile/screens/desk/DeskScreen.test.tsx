@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { DeskScreen } from './DeskScreen';
 import { deskRoutes } from './routes';
@@ -27,7 +27,7 @@ async function choose(action: string) {
   await press(action);
 }
 
-const storedBids = async (buyer) => (await act(() => buyer.get('/desk/bids'))).items;
+const storedBids = async (buyer) => (await waitFor(() => buyer.get('/desk/bids'))).items;
 
 async function openDesk(...bids) {
   const buyer = await server.buyer();
@@ -68,6 +68,10 @@ test('pasted cells show their faults, and are kept for correction', async () => 
   expect(await screen.findByText('Line 2 · Prix · “2160”')).toBeOnTheScreen();
   await press('Correct the sheet');
   expect(await screen.findByDisplayValue(/2160/)).toBeOnTheScreen();
+
+  await type('Or paste cells', sheet('216'));
+  await press('Preview');
+  expect(await screen.findByText('Line 2 · New')).toBeOnTheScreen();
   expect(await storedBids(buyer)).toEqual([]);
 });
 

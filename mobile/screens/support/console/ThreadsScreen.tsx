@@ -14,15 +14,17 @@ import { QueryView } from '@/ui/QueryView';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useRefresh } from '@/ui/useRefresh';
+import { useTextWidth } from '@/ui/useTextWidth';
 
 function ThreadCard({ userId, displayName, role, answered, lastText, lastAt }: SupportThread) {
   const { t } = useTranslation(['support', 'common']);
   const navigation = useAgentNavigation();
   const format = useFormat();
+  const nameWidth = useTextWidth(140);
   return (
     <Card className="gap-1" onPress={() => navigation.navigate('Reply', { userId })}>
       <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-1">
-        <Text variant="heading" className="min-w-44 flex-1">
+        <Text variant="heading" className="flex-1" style={{ minWidth: nameWidth }}>
           {displayName}
         </Text>
         <Chip
