@@ -35,3 +35,27 @@ test('the code goes by SMTP, and a mail server that was down has cost no code', 
   const [, code] = /sign-in code is (\d{6})/.exec(mails[0].source);
   expect((await anonymous.post('/auth/session', { email, code })).profile.email).toBe(email);
 });
+
+// Only Linux answers on 127.0.0.2, which stands for another machine.
+test.runIf(process.platform === 'linux').each([
+  ['', []],
+  ['?requireTLS=false', ['secret']],
+])('with "%s", a mail server without TLS is sent the passwords %j', async (query, expected) => {
+  const passwords = [];
+  const smtp = new SMTPServer({
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    allowInsecureAuth: true,
+    onAuth({ password }, _, done) {
+      passwords.push(password);
+      done(new Error('Refused'));
+    },
+  });
+  await once(smtp.listen(0, '127.0.0.2'), 'listening');
+  onTestFinished(() => smtp.close());
+  const url = `smtp://coop:secret@127.0.0.2:${smtp.server.address().port}${query}`;
+  const { anonymous } = await startTestServer({ env: { SMTP_URL: url, LOG_LEVEL: 'silent' } });
+
+  const { status } = await anonymous.attempt('POST', '/auth/code', { email: 'anne@example.org' });
+  expect([status, passwords]).toEqual([503, expected]);
+});

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { Refusal } from '../http/refusal';
 
 const SMTP_TIMEOUT_MS = 8000;
+const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
 
 const mails: Record<Language, (code: string) => { subject: string; text: string }> = {
   fr: (code) => ({
@@ -21,11 +22,16 @@ const mails: Record<Language, (code: string) => { subject: string; text: string 
   }),
 };
 
+/** A password never crosses a network in clear, unless the address says `requireTLS=false`. */
+const mustRequireTls = ({ password, hostname, searchParams }: URL) =>
+  password !== '' && !THIS_MACHINE.includes(hostname) && searchParams.get('requireTLS') !== 'false';
+
 async function sendOverSmtp(url: string, mail: SendMailOptions): Promise<void> {
   // Loaded here because commands, which send no mail, start a server too.
   const { createTransport } = await import('nodemailer');
   await createTransport({
     url,
+    ...(mustRequireTls(new URL(url)) && { requireTLS: true }),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
