@@ -28,7 +28,7 @@ export const useDeskBids = (filters: DeskFilters) =>
 export const useBidToEdit = (bidId: string) =>
   useQuery({
     queryKey: ['desk', 'bid', bidId],
-    queryFn: () => api.get<Bid>(`/desk/bids/${bidId}`),
+    queryFn: () => api.get<Bid>(`/desk/bids/${encodeURIComponent(bidId)}`),
     gcTime: 0,
     meta: { keepOffline: false },
   });

@@ -38,7 +38,7 @@ export const useThreads = () => usePages<SupportThread>(['support', 'threads'], 
 export const useThread = (userId: string) =>
   useQuery({
     queryKey: ['support', 'thread', userId],
-    queryFn: () => api.get<SupportThread>(`/support/threads/${userId}`),
+    queryFn: () => api.get<SupportThread>(`/support/threads/${encodeURIComponent(userId)}`),
   });
 
 /** Without `userId`, the caller's own thread. */
