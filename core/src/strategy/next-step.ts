@@ -1,12 +1,12 @@
 import { type Cents, type Kilograms, toCents, toKilograms, toTonnes } from '../amounts';
-import type { Day } from '../dates';
+import { type Day, parisDay } from '../dates';
 import type { Strategy, Tranche } from './schemas';
 import { sum } from './tranches';
 import { earliestCashDateToWait, lowestTargetToWaitFor } from './wait-signal';
 
 export type NextStep =
   | { kind: 'soldOut' | 'complete' }
-  | { kind: 'sellNow'; tonnes: number }
+  | { kind: 'sellNow'; tonnes: number; priceEurT: number; day: Day }
   | { kind: 'sellAt' | 'wait'; tonnes: number; priceEurT: number }
   | { kind: 'windowAhead' | 'windowOver'; day: Day };
 
@@ -34,7 +34,12 @@ export function nextStep(strategy: Strategy, situation: Situation): NextStep {
   const next = strategy.tranches.find(({ status }) => status === 'open');
 
   if (unsoldKg <= 0) return { kind: 'soldOut' };
-  if (triggered.length > 0) return { kind: 'sellNow', tonnes: leftOf(triggered) };
+  const highest = triggered.at(-1);
+  if (highest?.triggeredAt) {
+    // A trigger outlasts a fall in price, so the farmer is told how old it is.
+    const day = parisDay(new Date(highest.triggeredAt));
+    return { kind: 'sellNow', tonnes: leftOf(triggered), priceEurT: highest.triggerPriceEurT, day };
+  }
   if (!next) return { kind: 'complete' };
   if (today > strategy.windowEnd) return { kind: 'windowOver', day: strategy.windowEnd };
   if (today < strategy.windowStart) return { kind: 'windowAhead', day: strategy.windowStart };

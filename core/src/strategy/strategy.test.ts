@@ -128,7 +128,11 @@ describe('the proposed plan', () => {
 test.each([
   [['open', 'open'], {}, { kind: 'sellAt', tonnes: 50, priceEurT: 200 }],
   [['done', 'open'], { unsoldKg: 20_000 }, { kind: 'sellAt', tonnes: 20, priceEurT: 204 }],
-  [['triggered', 'triggered'], { today: '2027-07-01' }, { kind: 'sellNow', tonnes: 80 }],
+  [
+    ['triggered', 'triggered'],
+    { today: '2027-07-01' },
+    { kind: 'sellNow', tonnes: 80, priceEurT: 204, day: '2027-01-03' },
+  ],
   [['triggered', 'open'], { unsoldKg: 0 }, { kind: 'soldOut' }],
   [['done', 'done'], {}, { kind: 'complete' }],
   [['open'], { marketCents: 18_999 }, { kind: 'wait', tonnes: 50, priceEurT: 200 }],
@@ -145,6 +149,7 @@ test.each([
     tonnes: 50,
     soldTonnes: { open: 0, triggered: 10, done: 50 }[status],
     triggerPriceEurT: 200 + 4 * index,
+    triggeredAt: status === 'open' ? null : `2027-01-0${index + 1}T23:30:00Z`,
   }));
   const strategy = { ...window, tranches, targetPriceEurT: 200 };
   expect(nextStep(strategy, { ...usual, ...given })).toMatchObject(expected);

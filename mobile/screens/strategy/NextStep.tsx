@@ -27,7 +27,10 @@ export function NextStep({ crop }: { crop: Crop }) {
   const limits = useFarmLimits(crop);
   const nearest = useMarketReference(crop)?.nearest;
   if (strategy === undefined) return null;
-  if (strategy === null) return <Banner {...looks.none} message={t('step.none')} />;
+  if (strategy === null) {
+    const kind = limits.unsoldKg > 0 ? 'none' : 'soldOut';
+    return <Banner {...looks[kind]} message={t(`step.${kind}`)} />;
+  }
 
   const step = nextStep(strategy, {
     ...limits,
