@@ -100,3 +100,9 @@ test('a pending offer blocks deleting its crop, and can be withdrawn', async ({ 
   await button(page, 'Withdraw').click();
   await expect(heading(page, 'Withdrawn')).toBeVisible();
 });
+
+test('a link to an offer that does not exist says so', async ({ server, open }) => {
+  const path = '/offers/00000000-0000-4000-8000-000000000000';
+  const page = await open(server, await server.farmer(), { path });
+  await expect(shown(page, 'Not found. It may have been deleted')).toBeVisible();
+});

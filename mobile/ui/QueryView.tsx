@@ -5,6 +5,7 @@ import { EmptyState } from './EmptyState';
 import { CardsPlaceholder } from './placeholders/CardsPlaceholder';
 import { errorText } from '@/i18n/problems';
 import { useIsOnline } from '@/services/connection';
+import { ApiError } from '@/services/http';
 
 interface Props<Data> {
   query: { data: Data | undefined; error: unknown; isFetching: boolean; refetch: () => unknown };
@@ -25,6 +26,9 @@ export function QueryView<Data>({
   if (!online)
     return <EmptyState picture="offline" title={t('needsConnection')} message={t('notCached')} />;
   if (!query.error || query.isFetching) return placeholder;
+  if (query.error instanceof ApiError && query.error.code === 'not_found') {
+    return <EmptyState picture="search" message={errorText(query.error)} />;
+  }
   return (
     <EmptyState picture="failed" title={t('loadFailed')} message={errorText(query.error)}>
       <Button look="secondary" label={t('retry')} onPress={query.refetch} />
