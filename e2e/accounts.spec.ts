@@ -134,3 +134,12 @@ test('a call that fails is tried twice more, with a spinner, and saves once', as
   expect(tries).toBe(3);
   expect((await farmer.get('/crops')).items).toHaveLength(1);
 });
+
+test('a role chosen on another device is taken up at the next start', async ({ server, open }) => {
+  const person = await server.signIn();
+  const page = await open(server, person);
+  await expect(field(page, 'Your name')).toBeVisible();
+  await person.put('/profile', { role: 'farmer', displayName: 'Anne', region: '28' });
+  await page.reload();
+  await expect(shown(page, 'Hello, Anne')).toBeVisible();
+});

@@ -6,6 +6,9 @@ import { useIsOnline } from '@/services/connection';
 import { onLiveTopic, openLiveStream } from '@/services/live';
 import { receiveProfile, settleSignOut } from '@/services/session';
 
+const refreshProfile = () =>
+  void api.get<Profile>('/profile').then(receiveProfile, () => undefined);
+
 /** The stream, the profile, and what is owed to past sessions. What fails is tried again later. */
 export function useSessionUpkeep(profile: Profile | null): void {
   const online = useIsOnline();
@@ -20,12 +23,10 @@ export function useSessionUpkeep(profile: Profile | null): void {
 
   useEffect(() => (accountId && role ? openLiveStream(accountId) : undefined), [accountId, role]);
 
-  useEffect(
-    () =>
-      onLiveTopic(
-        'profile',
-        () => void api.get<Profile>('/profile').then(receiveProfile, () => undefined),
-      ),
-    [],
-  );
+  useEffect(() => onLiveTopic('profile', refreshProfile), []);
+
+  // There is no stream before a role is chosen, and another device may have chosen it since.
+  useEffect(() => {
+    if (online && accountId && !role) refreshProfile();
+  }, [online, accountId, role]);
 }
