@@ -2,7 +2,7 @@
 // each such update run inside `act`, so that its effects are done before the test goes on.
 import { notifyManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { NativeModules, VirtualizedList } from 'react-native';
 // Its stand-in replaces `requestAnimationFrame`, so it has to load first.
 import 'react-native-worklets';
 
@@ -21,3 +21,8 @@ NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
   (_animation, _node, _config, onEnd) =>
     setTimeout(() => void act(() => onEnd({ finished: true })), FRAME_MS),
 );
+
+// A list that draws its next rows.
+VirtualizedList.prototype._scheduleCellsToRenderUpdate = function () {
+  setTimeout(() => void act(() => this._updateCellsToRender()), FRAME_MS);
+};
