@@ -5,14 +5,15 @@ import { useFormat } from '@/i18n/format';
 import { Figure } from '@/ui/Figure';
 
 export function BestBidFigure({ crop }: { crop: Crop }) {
-  const { t } = useTranslation('bids');
+  const { t } = useTranslation(['bids', 'common']);
   const format = useFormat();
   const { best, query } = useRanking(crop);
+  const whyNone = query.data && !query.hasNextPage ? t('noBidYet') : undefined;
   return (
     <Figure
       label={t('best')}
       value={format.pricePerTonne(best?.netPriceEurT)}
-      note={best?.buyerName ?? (query.data && !query.hasNextPage ? t('noBidYet') : undefined)}
+      note={best?.buyerName ?? (query.isLoading ? t('common:loading') : whyNone)}
       color={best ? 'teal' : undefined}
     />
   );

@@ -14,6 +14,7 @@ import { useLanguage } from '@/i18n/i18n';
 import { useIsOnline } from '@/services/connection';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
+import { DemoChip } from '@/ui/DemoChip';
 import { NumberField } from '@/ui/form/TextField';
 import { useSubmit } from '@/ui/form/useSubmit';
 import { Sheet } from '@/ui/Sheet';
@@ -58,6 +59,7 @@ export function TransportSheet({ bid, buyerId, onClose }: Props) {
         <Text variant="small" color="muted">
           {t('transport.explain', { buyer: bid.buyerName })}
         </Text>
+        <DemoChip />
         <NumberField
           control={form.control}
           name="costEurT"
