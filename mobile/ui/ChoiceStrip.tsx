@@ -1,8 +1,6 @@
-import { type Key, type ReactElement, useEffect, useRef, useState } from 'react';
+import type { Key, ReactElement } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
-
-/** Enough of the chip before the chosen one to show that the row goes on. */
-const PEEK = 72;
+import { useScrollToChosen } from './useScrollToChosen';
 
 interface Props extends Pick<ScrollViewProps, 'role' | 'aria-label'> {
   chosenKey: Key | undefined;
@@ -12,12 +10,7 @@ interface Props extends Pick<ScrollViewProps, 'role' | 'aria-label'> {
 
 /** A row of chips that scrolls to the chosen one, which a link or a past visit may have set. */
 export function ChoiceStrip({ chosenKey, children, ...props }: Props) {
-  const row = useRef<ScrollView>(null);
-  const [lefts, setLefts] = useState(new Map<unknown, number>());
-  const left = lefts.get(chosenKey);
-  useEffect(() => {
-    if (left !== undefined) row.current?.scrollTo({ x: Math.max(0, left - PEEK) });
-  }, [left]);
+  const { row, onLayoutOf } = useScrollToChosen(chosenKey, { peek: 72, animated: true });
 
   // The web reports no layout for a view that only moves, so a new order makes new views.
   const order = children.map(({ key }) => key).join();
@@ -31,12 +24,7 @@ export function ChoiceStrip({ chosenKey, children, ...props }: Props) {
       {...props}
     >
       {children.map((chip) => (
-        <View
-          key={`${chip.key} ${order}`}
-          onLayout={({ nativeEvent: { layout } }) => {
-            if (layout.width > 0) setLefts((known) => new Map(known).set(chip.key, layout.x));
-          }}
-        >
+        <View key={`${chip.key} ${order}`} onLayout={onLayoutOf(chip.key)}>
           {chip}
         </View>
       ))}

@@ -1,7 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useScrollToChosen } from './useScrollToChosen';
 
 interface Props<Value extends string> {
   tabs: readonly { value: Value; label: string }[];
@@ -9,18 +9,9 @@ interface Props<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** How much of the tab before the selected one stays in sight, to show that the row scrolls. */
-const PEEK = 48;
-
 /** Underlined tabs inside a screen. They scroll when large text leaves no room. */
 export function Tabs<Value extends string>({ tabs, value, onChange }: Props<Value>) {
-  const row = useRef<ScrollView>(null);
-  const [starts, setStarts] = useState<Partial<Record<Value, number>>>({});
-  const start = starts[value] ?? 0;
-  useEffect(
-    () => row.current?.scrollTo({ x: Math.max(0, start - PEEK), animated: false }),
-    [start],
-  );
+  const { row, onLayoutOf } = useScrollToChosen(value, { peek: 48, animated: false });
 
   return (
     <ScrollView
@@ -38,9 +29,7 @@ export function Tabs<Value extends string>({ tabs, value, onChange }: Props<Valu
             key={tab.value}
             role="tab"
             aria-selected={selected}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setStarts((known) => ({ ...known, [tab.value]: layout.x }))
-            }
+            onLayout={onLayoutOf(tab.value)}
             onPress={() => onChange(tab.value)}
             className={`min-h-12 min-w-12 grow items-center justify-center border-b-2 px-1.5 ${selected ? 'border-ink' : 'border-line'}`}
           >
