@@ -5,7 +5,7 @@ interface SessionState {
   profile: Profile | null;
   /** The server refused the last session, which Sign-in explains. */
   wasRefused: boolean;
-  /** The role was chosen a moment ago, so a farmer starts at Onboarding. */
+  /** The role was chosen a moment ago on this device, so a farmer starts at Onboarding. */
   justJoined: boolean;
 }
 
@@ -16,10 +16,11 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     profileReceived(state, { payload: profile }: PayloadAction<Profile>) {
-      state.justJoined ||=
-        state.profile?.id === profile.id && !state.profile.role && !!profile.role;
       state.profile = profile;
       state.wasRefused = false;
+    },
+    roleChosen(state) {
+      state.justJoined = true;
     },
     /** Slices that hold an account's data empty themselves on this. */
     accountClosed: (_, { payload }: PayloadAction<{ wasRefused: boolean }>) => ({
@@ -29,4 +30,4 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { profileReceived, accountClosed } = sessionSlice.actions;
+export const { profileReceived, roleChosen, accountClosed } = sessionSlice.actions;

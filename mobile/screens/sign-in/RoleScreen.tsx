@@ -1,8 +1,11 @@
+import type { ProfileInput } from '@cropprice/core/accounts/schemas';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProfileFields, saveProfile, useProfileForm } from '../profile/profile-form';
 import { signOut } from '@/services/session';
+import { roleChosen } from '@/store/session';
+import { store } from '@/store/store';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/form/Field';
 import { FormScreen } from '@/ui/form/FormScreen';
@@ -15,6 +18,11 @@ const choices = [
   { role: 'buyer', icon: 'briefcase' },
 ] as const;
 
+function join(input: ProfileInput): Promise<void> {
+  store.dispatch(roleChosen());
+  return saveProfile(input);
+}
+
 export function RoleScreen() {
   const { t } = useTranslation(['account', 'common']);
   const form = useProfileForm();
@@ -25,7 +33,7 @@ export function RoleScreen() {
       title={t('role.title')}
       back={false}
       form={form}
-      save={saveProfile}
+      save={join}
       // The new role swaps the whole navigator.
       onSaved={() => undefined}
       saveLabel={t('common:continue')}
