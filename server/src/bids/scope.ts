@@ -7,7 +7,7 @@ import type { Caller } from '../access/callers';
 import type { Context } from '../context';
 import { crops } from '../farm/tables';
 import { notFound } from '../http/refusal';
-import { type Moment, momentOf } from './bids';
+import { momentOf } from './bids';
 import { ceilingsFor } from './ceiling';
 import { preparedOnce } from './prepared';
 import { isOpenQuote, toQuote } from './quotes';
@@ -23,7 +23,7 @@ export interface Scope {
   viewer: CropKind & { farmerId: string };
   department: string | null;
   now: Date;
-  moment: Moment;
+  moment: ReturnType<typeof momentOf>;
   ceiling: Cents;
   /** The farmer's open quotes for the crop type, of every campaign and grade. */
   quotes: ListedBid[];
