@@ -17,7 +17,13 @@ const laterFeatures = {
 
 // Node and Chromium have these, so only a phone would show the crash.
 const missingOnHermes = 'Hermes, the phone’s engine, lacks this.';
-const hermesRules = {
+const signDisplay = { selector: 'Property[key.name="signDisplay"]', message: missingOnHermes };
+const textInView = {
+  selector:
+    'JSXElement[openingElement.name.name=/View$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+  message: 'A phone draws text only inside <Text>.',
+};
+const phoneRules = {
   'no-restricted-properties': [
     'error',
     ...[
@@ -29,10 +35,7 @@ const hermesRules = {
     ].map((rule) => ({ ...rule, message: missingOnHermes })),
   ],
   'no-restricted-globals': ['error', { name: 'EventSource', message: missingOnHermes }],
-  'no-restricted-syntax': [
-    'error',
-    { selector: 'Property[key.name="signDisplay"]', message: missingOnHermes },
-  ],
+  'no-restricted-syntax': ['error', signDisplay, textInView],
 };
 
 export default defineConfig(
@@ -67,14 +70,14 @@ export default defineConfig(
     files: ['core/src/**'],
     ignores: tests,
     rules: {
-      ...hermesRules,
+      ...phoneRules,
       ...forbidImports({ regex: '^(?!\\.|zod$)', message: 'Core is pure: no I/O and no React.' }),
     },
   },
   {
     files: ['mobile/**/*.{ts,tsx}'],
     ignores: tests,
-    rules: { ...hermesRules, ...forbidImports(outside('server')) },
+    rules: { ...phoneRules, ...forbidImports(outside('server')) },
   },
   { files: ['server/src/**'], rules: forbidImports(outside('mobile')) },
   {

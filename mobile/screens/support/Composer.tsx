@@ -59,7 +59,6 @@ export function Composer({ userId }: { userId?: string }) {
       {online && send.isError && <Banner tone="red" message={errorText(send.error)} />}
       <View className="flex-row items-end gap-2">
         <View className="flex-1">
-          {' '}
           <Input
             multiline
             minHeight={80}
