@@ -106,3 +106,12 @@ test('a link to an offer that does not exist says so', async ({ server, open }) 
   const page = await open(server, await server.farmer(), { path });
   await expect(shown(page, 'Not found. It may have been deleted')).toBeVisible();
 });
+
+test('the inbox’s badge says when more offers wait than it has read', async ({ server, open }) => {
+  const { buyer, offer } = await newDeal(server);
+  await Promise.all(Array.from({ length: 50 }, () => offer({ tonnes: 1 })));
+  const desk = await open(server, buyer);
+  await expect(desk.getByRole('tab', { name: 'Offers, 50 new' })).toBeVisible();
+  await offer({ tonnes: 1 });
+  await expect(desk.getByRole('tab', { name: 'Offers, 50+ new' })).toContainText('50+');
+});

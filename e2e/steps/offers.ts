@@ -26,7 +26,7 @@ export async function newDeal(server) {
     bid,
     crop,
     form: { path: `/crops/${crop.id}/bids/${bid.id}/offer` },
-    offer: () => farmer.post('/offers', input),
+    offer: (changes = {}) => farmer.post('/offers', { ...input, ...changes }),
   };
 }
 

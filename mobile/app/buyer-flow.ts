@@ -8,7 +8,7 @@ import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen
 import { useUnreadCount } from '@/screens/notifications/useUnreadCount';
 import { InboxScreen } from '@/screens/offers/InboxScreen';
 import { buyerOfferRoutes } from '@/screens/offers/routes';
-import { usePendingOfferCount } from '@/screens/offers/usePendingOfferCount';
+import { useInboxBadge } from '@/screens/offers/useInboxBadge';
 import { profileRoutes } from '@/screens/profile/routes';
 import { helpRoutes } from '@/screens/support/routes';
 
@@ -22,7 +22,7 @@ function useTabItems() {
   const { t } = useTranslation();
   return {
     Desk: { label: t('tab.desk'), icon: 'tag' },
-    Inbox: { label: t('tab.inbox'), icon: 'inbox', badge: usePendingOfferCount() },
+    Inbox: { label: t('tab.inbox'), icon: 'inbox', ...useInboxBadge() },
     Notifications: { label: t('tab.notifications'), icon: 'bell', badge: useUnreadCount() },
   } as const;
 }

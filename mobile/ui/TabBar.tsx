@@ -13,18 +13,24 @@ export interface TabItem {
   icon: IconName;
   /** How many things wait there. */
   badge?: number;
+  /** More wait than `badge` has counted. */
+  badgeIsPartial?: boolean;
 }
 
 const LIFT = 12;
+const LARGEST_BADGE = 99;
 
 function Tab({
   label,
   icon,
-  badge,
+  badge = 0,
+  badgeIsPartial,
   active,
   onPress,
 }: TabItem & { active: boolean; onPress: () => void }) {
   const { t } = useTranslation();
+  const more = badgeIsPartial || badge > LARGEST_BADGE;
+  const waiting = `${Math.min(badge, LARGEST_BADGE)}${more ? '+' : ''}`;
   const [lift] = useState(() => new Animated.Value(active ? -LIFT : 0));
   useEffect(() => {
     const useNativeDriver = Platform.OS !== 'web';
@@ -41,7 +47,7 @@ function Tab({
     <Touchable
       role="tab"
       aria-selected={active}
-      aria-label={badge ? t('tabWithBadge', { label, count: badge }) : label}
+      aria-label={badge ? t('tabWithBadge', { label, waiting }) : label}
       onPress={onPress}
       className="max-w-32 flex-1 items-center pb-2"
     >
@@ -52,7 +58,7 @@ function Tab({
         {!!badge && (
           <View className="absolute -right-1 top-0.5 min-w-[18px] items-center rounded-full bg-grain px-1 py-px">
             <Text variant="tag" maxFontSizeMultiplier={1.2}>
-              {badge > 99 ? '99+' : badge}
+              {waiting}
             </Text>
           </View>
         )}
