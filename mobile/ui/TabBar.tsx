@@ -56,7 +56,9 @@ function Tab({
       >
         <Icon name={icon} size={22} color={active ? 'page' : 'barText'} />
         {!!badge && (
-          <View className="absolute -right-1 top-0.5 min-w-[18px] items-center rounded-full bg-grain px-1 py-px">
+          <View
+            className={`absolute top-0.5 min-w-[18px] items-center rounded-full bg-grain px-1 py-px ${more ? '-right-4' : '-right-1'}`}
+          >
             <Text variant="tag" maxFontSizeMultiplier={1.2}>
               {waiting}
             </Text>

@@ -11,7 +11,7 @@ export const supportFeature: Feature = {
   },
   async seedDemo(context) {
     const author = { userId: demoBuyers[0].profile.id, fromRole: 'buyer' } as const;
-    const text = 'Bonjour, pouvons-nous importer notre grille de prix depuis Excel ?';
+    const text = 'Bonjour, pouvons-nous importer notre grille de prix depuis Excel\u00a0?';
     await context.db.transaction((tx) =>
       addMessage(tx, context, author, { id: demoId('question'), text }),
     );
