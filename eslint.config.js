@@ -14,6 +14,10 @@ const laterFeatures = {
   regex: '^(\\.\\./)+(strategy|alerts|simulator|offers)/',
   message: 'Bids and market announce their changes; they do not know who listens.',
 };
+const bareFlashList = {
+  regex: '^@shopify/flash-list$',
+  message: 'Use ui/List, which guards against a crash of FlashList.',
+};
 
 // Node and Chromium have these, so only a phone would show the crash.
 const missingOnHermes = 'Hermes, the phone’s engine, lacks this.';
@@ -78,6 +82,11 @@ export default defineConfig(
     files: ['mobile/**/*.{ts,tsx}'],
     ignores: tests,
     rules: { ...phoneRules, ...forbidImports(outside('server')) },
+  },
+  {
+    files: ['mobile/screens/**'],
+    ignores: tests,
+    rules: forbidImports(outside('server'), bareFlashList),
   },
   { files: ['server/src/**'], rules: forbidImports(outside('mobile')) },
   {

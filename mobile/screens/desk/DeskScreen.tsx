@@ -1,6 +1,5 @@
 import { bidStatusAt } from '@cropprice/core/bids/expiry';
 import type { Bid } from '@cropprice/core/bids/schemas';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,6 +16,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { useCropOptions } from '@/ui/form/options';
 import { HomeHeader } from '@/ui/HomeHeader';
 import { AddButton } from '@/ui/IconButton';
+import { List } from '@/ui/List';
 import { OfflineBanner } from '@/ui/OfflineBanner';
 import { QueryView } from '@/ui/QueryView';
 import { Screen } from '@/ui/Screen';
@@ -117,7 +117,7 @@ export function DeskScreen() {
       {query.error && bids.length > 0 && (
         <Banner tone="red" message={errorText(query.error)} className="mx-4 mt-2" />
       )}
-      <FlashList
+      <List
         data={bids}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DeskRow bid={item} now={now} />}

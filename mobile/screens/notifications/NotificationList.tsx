@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { useUnreadCount } from './useUnreadCount';
 import { Button } from '@/ui/Button';
 import { DemoChip } from '@/ui/DemoChip';
 import { EmptyState } from '@/ui/EmptyState';
+import { List } from '@/ui/List';
 import { QueryView } from '@/ui/QueryView';
 import { showError } from '@/ui/Toast';
 import { useRefresh } from '@/ui/useRefresh';
@@ -56,7 +56,7 @@ export function NotificationList() {
   return (
     <QueryView query={query}>
       {({ pages }) => (
-        <FlashList
+        <List
           data={pages.flatMap(({ items }) => items)}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <NotificationRow notification={item} />}

@@ -1,11 +1,11 @@
 import type { Offer, OfferStatus } from '@cropprice/core/offers/schemas';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { OfferCard } from './OfferCard';
 import { rememberOffer, useOffers } from './queries';
 import type { Side } from './status';
 import { DemoChip } from '@/ui/DemoChip';
+import { List } from '@/ui/List';
 import { OfflineBanner } from '@/ui/OfflineBanner';
 import { QueryView } from '@/ui/QueryView';
 import { useRefresh } from '@/ui/useRefresh';
@@ -35,7 +35,7 @@ export function OfferList({ side, status, empty, onOpen }: Props) {
           offers.length === 0 ? (
             empty
           ) : (
-            <FlashList
+            <List
               data={offers}
               keyExtractor={({ id }) => id}
               renderItem={renderOffer}

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoRecords } from './NoRecords';
 import { useIsOnline } from '@/services/connection';
 import { refresh } from '@/services/query-client';
 import { Banner } from '@/ui/Banner';
+import { List } from '@/ui/List';
 import { ScrollBody } from '@/ui/Screen';
 import { LIST_END_SPACE } from '@/ui/theme';
 import { useRefresh } from '@/ui/useRefresh';
@@ -39,7 +39,7 @@ export function RecordList<Item extends { id: string }>({
           <NoRecords>{empty}</NoRecords>
         </ScrollBody>
       ) : (
-        <FlashList
+        <List
           data={items}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => row(item)}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import { useDirectory } from './useDirectory';
 import { useProfile } from '@/store/store';
 import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
+import { List } from '@/ui/List';
 import { OfflineBanner } from '@/ui/OfflineBanner';
 import { QueryView } from '@/ui/QueryView';
 import { Screen } from '@/ui/Screen';
@@ -54,7 +54,7 @@ export function DirectoryScreen() {
       />
       <QueryView query={{ data: buyers, error, isFetching, refetch }}>
         {(rows) => (
-          <FlashList
+          <List
             key={part}
             data={rows}
             keyExtractor={({ id }) => id}

@@ -1,6 +1,5 @@
 import { bestBid } from '@cropprice/core/bids/order';
 import type { ListedBid } from '@cropprice/core/bids/schemas';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,6 +19,7 @@ import { useFormat } from '@/i18n/format';
 import { refresh } from '@/services/query-client';
 import { Button } from '@/ui/Button';
 import { AddButton } from '@/ui/IconButton';
+import { List, type ListRef } from '@/ui/List';
 import { OfflineBanner } from '@/ui/OfflineBanner';
 import { QueryView } from '@/ui/QueryView';
 import { LIST_END_SPACE } from '@/ui/theme';
@@ -66,7 +66,7 @@ export function BidList({ scope, otherKind }: Props) {
   const { onScroll, ...touchHandlers } = handlers;
   const onEndReached = usePaging(list.paged, rows.length);
   const { control } = useRefresh(() => refresh('bids', 'sync'));
-  const listRef = useRef<FlashListRef<ListedBid>>(null);
+  const listRef = useRef<ListRef<ListedBid>>(null);
   const cropId = otherKind ? undefined : scope.id;
 
   const { filters } = list;
@@ -102,7 +102,7 @@ export function BidList({ scope, otherKind }: Props) {
       <OfflineBanner pricesAt={list.pricesAt} />
       <View className="flex-1">
         <View className="flex-1" {...touchHandlers}>
-          <FlashList
+          <List
             ref={listRef}
             testID="bid-list"
             data={rows}

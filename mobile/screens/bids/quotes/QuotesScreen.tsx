@@ -1,6 +1,5 @@
 import { quoteAsBid } from '@cropprice/core/bids/quotes';
 import type { Crop } from '@cropprice/core/farm/schemas';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WithCrop } from '../../farm/WithCrop';
@@ -20,6 +19,7 @@ import { DemoChip } from '@/ui/DemoChip';
 import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
 import { AddButton } from '@/ui/IconButton';
+import { List } from '@/ui/List';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { LIST_END_SPACE } from '@/ui/theme';
@@ -85,7 +85,7 @@ function Quotes({ crop: { id: cropId, cropType } }: { crop: Crop }) {
         title={t('quotes.title')}
         subtitle={t('quote.subtitle', { crop: useCropName()({ cropType }) })}
       />
-      <FlashList
+      <List
         data={quotes}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <QuoteRow quote={item} cropId={cropId} now={now} />}
