@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -51,20 +51,5 @@ export function ChoiceChip({
         {role === 'button' && <Icon name="chevron-down" size={16} color={color} />}
       </View>
     </Touchable>
-  );
-}
-
-/** A row that scrolls sideways, with the page's gutter at both ends. */
-export function Strip({ children }: PropsWithChildren) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-4"
-    >
-      {children}
-    </ScrollView>
   );
 }

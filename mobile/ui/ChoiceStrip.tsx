@@ -1,5 +1,6 @@
 import type { Key, ReactElement } from 'react';
-import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { type ScrollViewProps, View } from 'react-native';
+import { Strip } from './Strip';
 import { useScrollToChosen } from './useScrollToChosen';
 
 interface Props extends Pick<ScrollViewProps, 'role' | 'aria-label'> {
@@ -15,19 +16,12 @@ export function ChoiceStrip({ chosenKey, children, ...props }: Props) {
   // The web reports no layout for a view that only moves, so a new order makes new views.
   const order = children.map(({ key }) => key).join();
   return (
-    <ScrollView
-      ref={row}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-4"
-      {...props}
-    >
+    <Strip ref={row} {...props}>
       {children.map((chip) => (
         <View key={`${chip.key} ${order}`} onLayout={onLayoutOf(chip.key)}>
           {chip}
         </View>
       ))}
-    </ScrollView>
+    </Strip>
   );
 }

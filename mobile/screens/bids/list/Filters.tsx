@@ -6,8 +6,9 @@ import { shortName } from './short-name';
 import type { BidListState } from './useBidList';
 import { useFormat } from '@/i18n/format';
 import { useProfile } from '@/store/store';
-import { ChoiceChip, Strip } from '@/ui/ChoiceChip';
+import { ChoiceChip } from '@/ui/ChoiceChip';
 import { ChoiceStrip } from '@/ui/ChoiceStrip';
+import { Strip } from '@/ui/Strip';
 
 /** Each month with its best net, so that the farmer sees what waiting pays. */
 export function MonthChips({ list: { groups, filters, setFilters } }: { list: BidListState }) {

@@ -16,7 +16,7 @@ import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/i18n';
 import { useHarvestName } from '@/i18n/useCropName';
 import { saveRecords } from '@/store/sync/records';
-import { ChoiceChip, Strip } from '@/ui/ChoiceChip';
+import { ChoiceChip } from '@/ui/ChoiceChip';
 import { DemoChip } from '@/ui/DemoChip';
 import { DateField } from '@/ui/form/DateField';
 import { FormScreen } from '@/ui/form/FormScreen';
@@ -24,6 +24,7 @@ import { PickerField } from '@/ui/form/PickerField';
 import { NumberField, TextField } from '@/ui/form/TextField';
 import { IconButton } from '@/ui/IconButton';
 import { SectionCaption } from '@/ui/Section';
+import { Strip } from '@/ui/Strip';
 import { showToast } from '@/ui/Toast';
 
 function QuoteForm({ crop, stored }: { crop: Crop; stored?: LocalQuote }) {
