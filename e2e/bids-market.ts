@@ -5,6 +5,8 @@ import { expect } from './fixtures';
 
 let nextHarvest = 2060;
 
+export const onBids = { path: '/bids' };
+
 export const today = () => parisDay(new Date());
 
 /** Every farmer sees every buyer's bids, so each test trades a harvest of its own. */

@@ -6,6 +6,7 @@ import {
   doubleTextSize,
   expectOrder,
   newMarket,
+  onBids,
   row,
   rows,
   today,
@@ -20,8 +21,6 @@ import {
   waitUntilInstalled,
 } from './fixtures';
 import { demoPerson } from './open-app';
-
-const onBids = { path: '/bids' };
 
 test('a private transport cost re-sorts the list, for that farmer only', async ({
   server,
